@@ -1,0 +1,3 @@
+export interface CrashReporter {
+  reportCrash(error: unknown): void;
+}

@@ -1,0 +1,4 @@
+export interface RandomSource {
+  createUuid(): string;
+  getRandomBytes(byteCount: number): Uint8Array;
+}
