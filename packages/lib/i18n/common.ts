@@ -1,0 +1,46 @@
+import { defineCatalogue } from "./catalogue";
+
+export const commonCatalogue = defineCatalogue({
+  en: {
+    live: "Live",
+    records: "Records",
+    settings: "Settings",
+    back: "Back",
+    cancel: "Cancel",
+    done: "Done",
+    dismiss: "Got it",
+    retry: "Retry",
+    loading: "Loading…",
+    relay: "Relay",
+    needsReview: "May be wrong. Please confirm.",
+    playback: {
+      idle: "Read aloud in English",
+      loading: "Preparing the voice. Tap to cancel",
+      playing: "Stop reading",
+      failed: "Could not play",
+    },
+    crashTitle: "Something went wrong",
+    crashMessage: "Your saved conversations are safe.",
+  },
+  zh: {
+    live: "实时",
+    records: "记录",
+    settings: "设置",
+    back: "返回",
+    cancel: "取消",
+    done: "完成",
+    dismiss: "知道了",
+    retry: "重试",
+    loading: "正在加载…",
+    relay: "转达",
+    needsReview: "可能有误，请和对方确认",
+    playback: {
+      idle: "朗读英文",
+      loading: "正在准备语音，点按取消",
+      playing: "停止朗读",
+      failed: "播放失败",
+    },
+    crashTitle: "出了点问题",
+    crashMessage: "已保存的对话不受影响。",
+  },
+});

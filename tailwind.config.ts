@@ -1,0 +1,28 @@
+import type { Config } from "tailwindcss";
+import plugin from "tailwindcss/plugin";
+import { PALETTES, type Palette } from "./theme.config";
+
+function createVariables(palette: Palette): Record<string, string> {
+  return Object.fromEntries(Object.entries(palette).map(([token, color]) => [`--color-${token}`, color]));
+}
+
+export default {
+  content: { relative: true, files: ["./{app,dev,packages/components}/**/*.{ts,tsx}"] },
+  // eslint-disable-next-line @typescript-eslint/no-require-imports -- the preset declares no module type
+  presets: [require("nativewind/preset")],
+  theme: {
+    extend: {
+      colors: Object.fromEntries(
+        Object.keys(PALETTES.light).map((token) => [token, `var(--color-${token})`]),
+      ),
+    },
+  },
+  plugins: [
+    plugin(({ addBase }) =>
+      addBase({
+        ":root": createVariables(PALETTES.light),
+        "@media (prefers-color-scheme: dark)": { ":root": createVariables(PALETTES.dark) },
+      }),
+    ),
+  ],
+} satisfies Config;
