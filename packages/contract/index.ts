@@ -4,5 +4,6 @@ export * from "./health";
 export * from "./language";
 export * from "./limits";
 export * from "./records";
+export * from "./sentences";
 export * from "./speech";
 export * from "./usage";
