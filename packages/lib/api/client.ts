@@ -8,6 +8,7 @@ const REQUEST_TIMEOUT_MS = 15_000;
 
 interface RequestConfig extends AxiosRequestConfig {
   isPublic?: boolean;
+  hasRenewedToken?: boolean;
 }
 
 function decodeJson(bytes: ArrayBuffer): unknown {
@@ -41,12 +42,18 @@ export function createApiClient(baseUrl: string, credentials: Credentials): ApiC
       if (!axios.isAxiosError<ArrayBuffer>(error)) throw error;
       if (!error.response) throw new RequestError("network_error", `${method} ${url}: ${error.message}`);
       const { code, message } = parseBody(contract.errorResponseSchema, error.response.data).error;
-      if (token && code === "unauthorized") credentials.onUnauthorized?.(token);
+      const canRenewToken = token && code === "unauthorized" && credentials.onUnauthorized?.(token);
+      if (canRenewToken && !config.hasRenewedToken) {
+        return sendRequest(method, url, { ...config, hasRenewedToken: true });
+      }
       throw new RequestError(code, message);
     }
   }
 
-  async function requestJson<Body>(schema: ZodType<Body>, ...request: Parameters<typeof sendRequest>): Promise<Body> {
+  async function requestJson<Body>(
+    schema: ZodType<Body>,
+    ...request: Parameters<typeof sendRequest>
+  ): Promise<Body> {
     return parseBody(schema, await sendRequest(...request));
   }
 
@@ -61,16 +68,21 @@ export function createApiClient(baseUrl: string, credentials: Credentials): ApiC
         validateStatus: (status) => status === 200 || status === 503,
       }),
 
-    registerGuest: (data) => requestJson(contract.tokenResponseSchema, "POST", "/auth/guest", { data, isPublic: true }),
-    getProviderConfig: () => requestJson(contract.providerConfigSchema, "POST", "/auth/provider", { data: {}, isPublic: true }),
+    registerGuest: (data) =>
+      requestJson(contract.tokenResponseSchema, "POST", "/auth/guest", { data, isPublic: true }),
+    getProviderConfig: () =>
+      requestJson(contract.providerConfigSchema, "POST", "/auth/provider", { data: {}, isPublic: true }),
     signIn: (data) => requestJson(contract.tokenResponseSchema, "POST", "/auth/session", { data }),
     signOut: () => requestEmpty("DELETE", "/auth/session"),
     getAccount: () => requestJson(contract.accountSchema, "GET", "/account"),
     deleteAccount: () => requestEmpty("DELETE", "/account"),
-    redeemInvite: (code) => requestJson(contract.accountSchema, "POST", "/invites/redeem", { data: { code } }),
-    recordEntitlement: (receipt) => requestJson(contract.accountSchema, "POST", "/billing/entitlement", { data: { receipt } }),
+    redeemInvite: (code) =>
+      requestJson(contract.accountSchema, "POST", "/invites/redeem", { data: { code } }),
+    recordEntitlement: (receipt) =>
+      requestJson(contract.accountSchema, "POST", "/billing/entitlement", { data: { receipt } }),
 
-    startSession: (id) => requestJson(contract.startSessionResponseSchema, "POST", "/sessions", { data: { id } }),
+    startSession: (id) =>
+      requestJson(contract.startSessionResponseSchema, "POST", "/sessions", { data: { id } }),
     sendTick: (data) => requestJson(contract.tickResponseSchema, "POST", "/usage/tick", { data }),
     endSession: (id) => requestJson(contract.sessionSchema, "POST", `/sessions/${id}/end`, { data: {} }),
     uploadAudio: (params, samples, signal) =>
@@ -81,14 +93,18 @@ export function createApiClient(baseUrl: string, credentials: Credentials): ApiC
         data: samples.slice().buffer,
         headers: { "Content-Type": "application/octet-stream" },
       }),
-    translateText: (data, signal) => requestJson(contract.translateResponseSchema, "POST", "/translate", { data, signal }),
+    translateText: (data, signal) =>
+      requestJson(contract.translateResponseSchema, "POST", "/translate", { data, signal }),
     synthesizeSpeech: (data, signal) => sendRequest("POST", "/tts", { data, signal }),
 
     saveLines: (id, lines) => requestEmpty("POST", `/sessions/${id}/lines`, { data: { lines } }),
-    listSessions: (cursor) => requestJson(contract.sessionPageSchema, "GET", "/sessions", { params: { cursor } }),
+    listSessions: (cursor) =>
+      requestJson(contract.sessionPageSchema, "GET", "/sessions", { params: { cursor } }),
     getSessionDetail: (id) => requestJson(contract.sessionDetailSchema, "GET", `/sessions/${id}`),
     deleteSession: (id) => requestEmpty("DELETE", `/sessions/${id}`),
-    saveSummary: (id, lang, data) => requestJson(contract.summarySchema, "PUT", `/sessions/${id}/summary/${lang}`, { data }),
-    retrySummary: (sessionId) => requestJson(contract.sessionSchema, "POST", "/summarize", { data: { sessionId, noTraining: true } }),
+    saveSummary: (id, lang, data) =>
+      requestJson(contract.summarySchema, "PUT", `/sessions/${id}/summary/${lang}`, { data }),
+    retrySummary: (sessionId) =>
+      requestJson(contract.sessionSchema, "POST", "/summarize", { data: { sessionId, noTraining: true } }),
   };
 }

@@ -2,8 +2,8 @@ import type * as Contract from "@/packages/contract";
 
 export interface Credentials {
   getToken(): Promise<string>;
-  /** Called with the token that the server refused. */
-  onUnauthorized?(token: string): void;
+  /** Called with the token that the server refused. Returning true repeats the request once with a new token. */
+  onUnauthorized?(token: string): boolean;
 }
 
 /** One method per route. Each sends one request, validates the response and rejects with a `RequestError`. */
@@ -23,14 +23,25 @@ export interface ApiClient {
   startSession(sessionId: string): Promise<Contract.StartSessionResponse>;
   sendTick(request: Contract.TickRequest): Promise<Contract.TickResponse>;
   endSession(sessionId: string): Promise<Contract.Session>;
-  uploadAudio(query: Contract.SttQuery, samples: Int16Array, signal?: AbortSignal): Promise<Contract.SttResponse>;
-  translateText(request: Contract.TranslateRequest, signal?: AbortSignal): Promise<Contract.TranslateResponse>;
+  uploadAudio(
+    query: Contract.SttQuery,
+    samples: Int16Array,
+    signal?: AbortSignal,
+  ): Promise<Contract.SttResponse>;
+  translateText(
+    request: Contract.TranslateRequest,
+    signal?: AbortSignal,
+  ): Promise<Contract.TranslateResponse>;
   synthesizeSpeech(request: Contract.TtsRequest, signal?: AbortSignal): Promise<ArrayBuffer>;
 
   saveLines(sessionId: string, lines: Contract.Line[]): Promise<void>;
   listSessions(cursor?: string): Promise<Contract.SessionPage>;
   getSessionDetail(sessionId: string): Promise<Contract.SessionDetail>;
   deleteSession(sessionId: string): Promise<void>;
-  saveSummary(sessionId: string, lang: Contract.Language, request: Contract.SaveSummaryRequest): Promise<Contract.Summary>;
+  saveSummary(
+    sessionId: string,
+    lang: Contract.Language,
+    request: Contract.SaveSummaryRequest,
+  ): Promise<Contract.Summary>;
   retrySummary(sessionId: string): Promise<Contract.Session>;
 }
