@@ -1,0 +1,37 @@
+import { LlamaText, resolveChatWrapper, type ResolveChatWrapperOptions } from "node-llama-cpp";
+
+/** The text around a single user message, up to the first token of the answer. */
+export interface ChatTemplate {
+  prefix: LlamaText;
+  suffix: LlamaText;
+}
+
+const MESSAGE_PLACEHOLDER = "MESSAGE_PLACEHOLDER";
+
+/** Renders the model's template once, with no system message and with reasoning switched off. */
+export function renderChatTemplate(
+  model: Pick<ResolveChatWrapperOptions, "fileInfo" | "tokenizer">,
+): ChatTemplate {
+  // "discourage" appends an empty thought even for a model that has none, which then may answer nothing.
+  const hasThoughts = model.fileInfo?.metadata.tokenizer.chat_template?.includes("<think>");
+  const chatWrapper = resolveChatWrapper({
+    fileInfo: model.fileInfo,
+    tokenizer: model.tokenizer,
+    customWrapperSettings: {
+      qwen: { thoughts: hasThoughts ? "discourage" : "auto" },
+      jinjaTemplate: { reasoning: false },
+    },
+  });
+  const values = chatWrapper?.generateContextState({
+    chatHistory: [
+      { type: "user", text: MESSAGE_PLACEHOLDER },
+      { type: "model", response: [] },
+    ],
+  }).contextText.values;
+  if (!values?.includes(MESSAGE_PLACEHOLDER)) throw new Error("The model has no usable chat template");
+  const messageIndex = values.indexOf(MESSAGE_PLACEHOLDER);
+  return {
+    prefix: LlamaText(values.slice(0, messageIndex)),
+    suffix: LlamaText(values.slice(messageIndex + 1)),
+  };
+}
