@@ -1,3 +1,4 @@
+import type { ComponentType } from "react";
 import type { AudioPlayer, Microphone } from "./audio/types";
 import type { Billing } from "./billing/types";
 import type { CrashReporter } from "./crash-reporter/types";
@@ -24,8 +25,11 @@ export interface AppServices {
   keepAwake: KeepAwake;
   lifecycle: Lifecycle;
   microphone: Microphone;
+  /** Renders nothing. When present, it must stay mounted for `microphone` to capture. */
+  MicrophoneHost?: ComponentType;
   network: Network;
   random: RandomSource;
+  /** Keys may contain only letters, digits, `.`, `-` and `_`. */
   secureStorage: KeyValueStorage;
   sharing: Sharing;
   storage: EnumerableStorage;

@@ -1,0 +1,16 @@
+import {
+  AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY,
+  deleteItemAsync,
+  getItemAsync,
+  setItemAsync,
+} from "expo-secure-store";
+import type { KeyValueStorage } from "./types";
+
+/** Items never move to another device, and stay readable for a save that finishes after the screen locks. */
+const OPTIONS = { keychainAccessible: AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY };
+
+export const secureStorage: KeyValueStorage = {
+  getItem: (key) => getItemAsync(key, OPTIONS),
+  setItem: (key, value) => setItemAsync(key, value, OPTIONS),
+  removeItem: (key) => deleteItemAsync(key, OPTIONS),
+};
