@@ -1,6 +1,6 @@
 import type { Config } from "tailwindcss";
 import plugin from "tailwindcss/plugin";
-import { PALETTES, type Palette } from "./theme.config";
+import { CAPTION_POINTS, PALETTES, type Palette } from "./theme.config";
 
 function createVariables(palette: Palette): Record<string, string> {
   return Object.fromEntries(Object.entries(palette).map(([token, color]) => [`--color-${token}`, color]));
@@ -12,6 +12,12 @@ export default {
   presets: [require("nativewind/preset")],
   theme: {
     extend: {
+      fontSize: Object.fromEntries(
+        Object.entries(CAPTION_POINTS).map(([size, points]) => [
+          `caption-${size.toLowerCase()}`,
+          [`${points}px`, `${Math.round(points * 1.3)}px`],
+        ]),
+      ),
       colors: Object.fromEntries(
         Object.keys(PALETTES.light).map((token) => [token, `var(--color-${token})`]),
       ),

@@ -38,3 +38,5 @@ const dark: Palette = {
 };
 
 export const PALETTES = { light, dark };
+
+export const CAPTION_POINTS = { S: 22, M: 30, L: 40, XL: 54 };
