@@ -1,0 +1,68 @@
+import type { SttQuery, SttResponse } from "@/packages/contract";
+import type { Principal } from "../auth/principal";
+import type { Engines } from "../inference/engines";
+import type { Logger } from "../logger";
+import type { SessionGate } from "../sessions/session-gate";
+import type { TranslationService } from "../translation/types";
+import { SpeechSession } from "./speech-session";
+import { createTranslationPrefetch } from "./translation-prefetch";
+
+export interface SpeechDependencies {
+  engines: Pick<Engines, "vad" | "recognizer">;
+  sessionGate: SessionGate;
+  translationService: TranslationService;
+  logger: Pick<Logger, "debug">;
+}
+
+export interface SpeechService {
+  transcribeAudio(principal: Principal, query: SttQuery, samples: Float32Array): Promise<SttResponse>;
+}
+
+/** How long an ended session's last text waits for the client's empty flush. It outlasts a 60 s reconnection. */
+export const ENDED_SESSION_RETENTION_MS = 120_000;
+
+export function createSpeechService({
+  engines,
+  sessionGate,
+  translationService,
+  logger,
+}: SpeechDependencies): SpeechService {
+  const sessions = new Map<string, SpeechSession>();
+
+  sessionGate.onSessionEnd((sessionId) => {
+    const session = sessions.get(sessionId);
+    if (!session) return;
+    void session.endAudio();
+    setTimeout(() => sessions.delete(sessionId), ENDED_SESSION_RETENTION_MS).unref();
+  });
+
+  function openSession(principal: Principal, { sessionId, sampleOffset }: SttQuery): SpeechSession {
+    // Only a live session gets state, because only its end releases that state.
+    sessionGate.acceptAudio(principal, sessionId, 0);
+    const { ownerId } = principal;
+    const session = new SpeechSession(sampleOffset, {
+      engines,
+      ownerId,
+      logger,
+      onSpeculativeFinal: createTranslationPrefetch(translationService, sessionId, ownerId),
+    });
+    sessions.set(sessionId, session);
+    return session;
+  }
+
+  return {
+    async transcribeAudio(principal, query, samples) {
+      const { sessionId, sampleOffset } = query;
+      sessionGate.assertOwner(principal, sessionId);
+      const isEmptyFlush = query.flush && samples.length === 0;
+      if (isEmptyFlush && !sessions.has(sessionId)) {
+        const offsets = { firstSampleOffset: sampleOffset, nextSampleOffset: sampleOffset };
+        return { text: "", segments: [], ...offsets, isSpeechActive: false };
+      }
+      const session = sessions.get(sessionId) ?? openSession(principal, query);
+      const chargeSamples = (sampleCount: number): number =>
+        isEmptyFlush ? 0 : sessionGate.acceptAudio(principal, sessionId, sampleCount);
+      return session.handleUpload({ ...query, samples, chargeSamples });
+    },
+  };
+}
