@@ -1,0 +1,25 @@
+import { cp, rm } from "node:fs/promises";
+import path from "node:path";
+import { build } from "esbuild";
+
+const SERVER_DIRECTORY = import.meta.dirname;
+const OUTPUT_DIRECTORY = path.resolve(SERVER_DIRECTORY, "../../dist/server");
+
+await rm(OUTPUT_DIRECTORY, { recursive: true, force: true });
+// Every output is in one directory, where `index` finds the worker and the migrations by relative path.
+await build({
+  absWorkingDir: SERVER_DIRECTORY,
+  entryPoints: ["index.ts", "backup.ts", "inference/inference-worker.ts"],
+  entryNames: "[name]",
+  outdir: OUTPUT_DIRECTORY,
+  outExtension: { ".js": ".mjs" },
+  bundle: true,
+  packages: "external",
+  platform: "node",
+  target: "node20",
+  format: "esm",
+  logLevel: "info",
+});
+await cp(path.join(SERVER_DIRECTORY, "database/migrations"), path.join(OUTPUT_DIRECTORY, "migrations"), {
+  recursive: true,
+});

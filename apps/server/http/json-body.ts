@@ -1,0 +1,38 @@
+import { isUtf8 } from "node:buffer";
+import express, { Router, type Request, type RequestHandler } from "express";
+import { requireUserId } from "../auth/principal";
+import { ApiError } from "./api-error";
+
+const MAX_BODY_BYTES = 128 * 1_024;
+/** Holds the largest valid batch of lines, even with every character written as a `\uXXXX` escape. */
+const MAX_RECORD_BODY_BYTES = 16 * 1_024 * 1_024;
+
+function hasContent({ headers }: Request): boolean {
+  return headers["transfer-encoding"] !== undefined || Number(headers["content-length"]) > 0;
+}
+
+/** The decoder would replace invalid bytes, and so store other text than the client sent. */
+function assertUtf8(_request: unknown, _response: unknown, bytes: Buffer): void {
+  if (!isUtf8(bytes)) throw new ApiError("invalid_request", "The body is not valid UTF-8");
+}
+
+/** Refuses any other content type, and treats an empty body as `{}`. */
+export function createJsonParser(limit = MAX_BODY_BYTES): RequestHandler {
+  const parseJson = express.json({ limit, verify: assertUtf8 });
+  return (request, response, next) => {
+    if (hasContent(request) && !request.is("application/json")) {
+      throw new ApiError("unsupported_media_type", "Content-Type must be application/json");
+    }
+    request.body ??= {};
+    parseJson(request, response, next);
+  };
+}
+
+/** Accepts a large body only on the routes that save a record, and only from a signed-in user. */
+export function createRecordJsonParser(): Router {
+  const parseJson = createJsonParser(MAX_RECORD_BODY_BYTES);
+  return Router().use(["/sessions/:id/lines", "/sessions/:id/summary"], (request, response, next) => {
+    requireUserId(response);
+    parseJson(request, response, next);
+  });
+}
