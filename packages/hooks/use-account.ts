@@ -1,6 +1,7 @@
-import { useQuery, type UseQueryResult } from "@tanstack/react-query";
+import { useMutation, useQuery, type UseMutationResult, type UseQueryResult } from "@tanstack/react-query";
 import type { Account } from "@/packages/contract";
-import { queryKeys } from "@/packages/lib/api/query-client";
+import { cacheAccount, queryKeys } from "@/packages/lib/api/query-client";
+import { redeemInvite } from "@/packages/lib/auth/redeem-invite";
 import { useAuth, useUserScope } from "./use-auth";
 import { useRuntime } from "./use-runtime";
 
@@ -13,5 +14,12 @@ export function useAccount(): UseQueryResult<Account> {
     queryKey: queryKeys.account(scope?.userId ?? null),
     queryFn: () => (scope ?? runtime).api.getAccount(),
     enabled: status !== "loading",
+  });
+}
+
+export function useRedeemInvite(account: Account): UseMutationResult<void, Error, string> {
+  const { api, queryClient } = useRuntime();
+  return useMutation({
+    mutationFn: async (code: string) => cacheAccount(queryClient, await redeemInvite(api, account, code)),
   });
 }

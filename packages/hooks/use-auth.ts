@@ -1,3 +1,4 @@
+import { useMutation, type UseMutationResult } from "@tanstack/react-query";
 import { useSyncExternalStore } from "react";
 import { useStore } from "zustand";
 import type { AuthState } from "@/packages/lib/auth/auth-service";
@@ -16,7 +17,13 @@ export function useUserScope(): UserScope | null {
   );
 }
 
-/** A live session belongs to the token that started it, so the account cannot change until it ends. */
-export function useIsAuthLocked(): boolean {
-  return useStore(useRuntime().live.store, ({ status }) => status !== "idle");
+/** Resolves to false when the user cancels. */
+export function useSignIn(): UseMutationResult<boolean, Error, void> {
+  return useMutation({ mutationFn: useRuntime().signIn });
+}
+
+/** Signs out or deletes the account, and removes its last captions from the Live screen. */
+export function useLeaveAccount(action: "signOut" | "deleteAccount"): UseMutationResult<void, Error, void> {
+  const runtime = useRuntime();
+  return useMutation({ mutationFn: runtime[action], onSuccess: () => runtime.live.clearCaptions() });
 }

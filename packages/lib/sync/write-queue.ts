@@ -150,8 +150,9 @@ export function createWriteQueue({
     store: log.store,
     flushWrites,
     enqueueWrite: (write) => log.appendWrite(write).finally(() => void flushWrites()),
-    retryRefusedWrites: () => log.setRefusalCode(getRefusedEntries(), undefined).finally(flushWrites),
-    discardRefusedWrites: () => log.removeEntries(getRefusedEntries()),
+    retryRefusedWrites: () =>
+      log.setRefusalCode(getRefusedEntries(), undefined).catch(onStorageError).then(flushWrites),
+    discardRefusedWrites: () => log.removeEntries(getRefusedEntries()).catch(onStorageError),
     close() {
       isClosed = true;
       clearTimeout(retryTimer);

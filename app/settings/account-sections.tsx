@@ -1,0 +1,37 @@
+import { useFocusEffect } from "@react-navigation/native";
+import { useCallback, type ReactElement } from "react";
+import { Card } from "@/packages/components/card";
+import { QueryFallback } from "@/packages/components/query-fallback";
+import { useAccount } from "@/packages/hooks/use-account";
+import { useMessages } from "@/packages/hooks/use-messages";
+import { planCatalogue } from "@/packages/lib/i18n/plan";
+import { AccountCard } from "./account-card";
+import { DataCard } from "./data-card";
+import { InviteCard } from "./invite-card";
+import { PlanDetails } from "./plan-details";
+
+export function AccountSections(): ReactElement {
+  const messages = useMessages(planCatalogue);
+  const query = useAccount();
+  const { data: account, refetch, isEnabled } = query;
+
+  // A friend's redemption changes the quota without any action on this device.
+  useFocusEffect(
+    useCallback(() => {
+      if (isEnabled) void refetch({ cancelRefetch: false });
+    }, [isEnabled, refetch]),
+  );
+
+  return (
+    <>
+      <AccountCard />
+      <Card title={messages.planAndQuota} testID="plan-card">
+        {account ? <PlanDetails account={account} /> : <QueryFallback query={query} />}
+      </Card>
+      {account?.inviteCode != null && (
+        <InviteCard key={account.userId} account={account} inviteCode={account.inviteCode} />
+      )}
+      <DataCard />
+    </>
+  );
+}
