@@ -1,6 +1,8 @@
 import type { StoreApi } from "zustand/vanilla";
 import type { Language, Line, VoiceId } from "@/packages/contract";
+import type { AppServices } from "@/packages/platform/services";
 import type { RequestErrorCode } from "../api/request-error";
+import type { ApiClient } from "../api/types";
 
 export interface Caption extends Line {
   /**
@@ -8,7 +10,7 @@ export interface Caption extends Line {
    * the last draft, possibly empty. `failed`: `dstText` is empty until a retry succeeds.
    */
   state: "draft" | "translating" | "final" | "failed";
-  /** True on a relay that was not spoken automatically, because it was late or needs review. */
+  /** True on a relay that was not spoken automatically, because it was late, needs review or was cut short. */
   isAwaitingTap: boolean;
 }
 
@@ -71,6 +73,23 @@ export interface TranscriptSink {
   saveLine(line: Line): void;
   /** Sends `/sessions/:id/end` after the lines saved so far. */
   endSession(sessionId: string): void;
+}
+
+export type LiveApi = Pick<
+  ApiClient,
+  "startSession" | "sendTick" | "uploadAudio" | "translateText" | "synthesizeSpeech"
+>;
+
+export type LiveServices = Pick<
+  AppServices,
+  "audioPlayer" | "haptics" | "keepAwake" | "lifecycle" | "microphone" | "random"
+>;
+
+export interface LiveDependencies {
+  api: LiveApi;
+  services: LiveServices;
+  transcriptSink: TranscriptSink;
+  getVoiceId(): VoiceId;
 }
 
 /** No method rejects: failures appear in the snapshot. */
