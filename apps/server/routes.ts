@@ -5,6 +5,7 @@ import { createAuthenticator } from "./auth/authenticate";
 import { createAuthRouter } from "./auth/routes";
 import type { ReceiptVerifier } from "./billing/receipt-verifier";
 import { createBillingRouter } from "./billing/routes";
+import { createHealthRouter } from "./health/routes";
 import { createJsonParser, createRecordJsonParser } from "./http/json-body";
 import {
   createAddressLimits,
@@ -16,6 +17,7 @@ import { createInvitesRouter } from "./invites/routes";
 import { createRecordsRouter } from "./records/routes";
 import type { Services } from "./services";
 import { createSessionsRouter } from "./sessions/routes";
+import { createSpeechRouter } from "./speech/routes";
 import { createTranslationRouter } from "./translation/routes";
 
 export interface RouteDependencies {
@@ -39,6 +41,7 @@ const PROTECTED_PREFIXES = [
 
 export function createPublicRouter(context: Services & RouteDependencies): Router {
   const router = Router();
+  router.use(createHealthRouter(context));
   router.use(createAddressLimits());
   router.post("/auth/:action", createJsonParser());
   router.use(createAuthRouter(context));
@@ -53,6 +56,7 @@ export function createProtectedRouter(services: Services & RouteDependencies): R
   router.use((_request, response, next) => (response.locals.principal ? next() : next("router")));
 
   router.use(createSpeechLimit());
+  router.use(createSpeechRouter(context));
 
   router.use(createTokenLimits(), createRecordJsonParser(), createJsonParser());
   router.use(createTranslationLimit(sessionService), createTranslationRouter(context));

@@ -1,5 +1,6 @@
-import type { SttQuery, SttResponse } from "@/packages/contract";
+import type { ErrorCode, SttQuery, SttResponse } from "@/packages/contract";
 import type { Principal } from "../auth/principal";
+import { ApiError } from "../http/api-error";
 import type { Engines } from "../inference/engines";
 import type { Logger } from "../logger";
 import type { SessionGate } from "../sessions/session-gate";
@@ -20,6 +21,7 @@ export interface SpeechService {
 
 /** How long an ended session's last text waits for the client's empty flush. It outlasts a 60 s reconnection. */
 export const ENDED_SESSION_RETENTION_MS = 120_000;
+const LIMIT_ERROR_CODES: ErrorCode[] = ["quota_exhausted", "session_limit_reached"];
 
 export function createSpeechService({
   engines,
@@ -50,15 +52,21 @@ export function createSpeechService({
     return session;
   }
 
+  function flushEmptySession(principal: Principal, { sessionId, sampleOffset }: SttQuery): SttResponse {
+    try {
+      sessionGate.acceptAudio(principal, sessionId, 0);
+    } catch (error) {
+      if (!(error instanceof ApiError && LIMIT_ERROR_CODES.includes(error.code))) throw error;
+    }
+    return { text: "", segments: [], nextSampleOffset: sampleOffset, isSpeechActive: false };
+  }
+
   return {
     async transcribeAudio(principal, query, samples) {
-      const { sessionId, sampleOffset } = query;
+      const { sessionId } = query;
       sessionGate.assertOwner(principal, sessionId);
       const isEmptyFlush = query.flush && samples.length === 0;
-      if (isEmptyFlush && !sessions.has(sessionId)) {
-        const offsets = { firstSampleOffset: sampleOffset, nextSampleOffset: sampleOffset };
-        return { text: "", segments: [], ...offsets, isSpeechActive: false };
-      }
+      if (isEmptyFlush && !sessions.has(sessionId)) return flushEmptySession(principal, query);
       const session = sessions.get(sessionId) ?? openSession(principal, query);
       const chargeSamples = (sampleCount: number): number =>
         isEmptyFlush ? 0 : sessionGate.acceptAudio(principal, sessionId, sampleCount);
