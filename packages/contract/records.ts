@@ -3,6 +3,9 @@ import { languageSchema } from "./language";
 import { MAX_LINES_PER_REQUEST, MAX_SUMMARY_ITEMS } from "./limits";
 import { nonBlankTextSchema, textSchema } from "./text";
 
+/** More than one line for every second of the longest session. */
+export const MAX_LINES_PER_SESSION = 10_000;
+
 const timestampSchema = z.iso.datetime({ offset: true });
 
 export const sessionSchema = z.object({
@@ -45,6 +48,8 @@ export const summaryContentSchema = z.object({
   followUps: summaryItemsSchema,
 });
 export type SummaryContent = z.infer<typeof summaryContentSchema>;
+
+export const SUMMARY_LIST_NAMES = summaryContentSchema.keyof().options;
 
 export const saveSummaryRequestSchema = summaryContentSchema.extend({
   /** True when the content was translated from the other language, which then stays current. */

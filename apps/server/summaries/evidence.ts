@@ -1,0 +1,86 @@
+import { splitSentences } from "@/packages/contract";
+import { extractTerms, type Term } from "./terms";
+import type { Turn } from "./transcript";
+
+/** A declarative sentence, together with the questions that it answers. */
+export interface Statement extends Turn {
+  /** Empty unless this sentence answers a question. */
+  questionText: string;
+  /** What the sentence asserts, including the terms of a question that it confirms or denies. */
+  terms: Term[];
+  /** Terms of an open question. They name the topic of the answer and assert nothing. */
+  topicTerms: Term[];
+  /** True when a later sentence corrects one of its values. That value is not in `terms`. */
+  isCorrected: boolean;
+}
+
+const QUESTION =
+  /\?\W*$|^(?:(?:do|did|have|are|were|can|could|would|will) (?:you|i|we|they)|(?:is|was|does|has) (?:it|there|he|she))\b/i;
+const OPEN_QUESTION =
+  /(?:^|,|\b(?:and|so|but|me))\s*(?:what|when|where\w*|which|who|why|how)\b(?! (?:you|about)\b)/i;
+const DENIAL =
+  /^(?:no|nope|nah|not|nothing|none|never|(?:i|it|we|he|she) (?:\w+n't|\w+ not)(?=\W*$| think so))\b(?! (?:sure|problem|worries|idea)\b)/i;
+const CONFIRMATION =
+  /^(?:yes|yeah|yep|sure|ok|okay|fine|correct|exactly|of course|no problem|mm-?hmm|uh-huh|(?:that's )?right|that(?:'s fine| works)|a (?:little|bit)|(?:i|it|we) (?:am|is|do|does|did|have|has|can|will)(?=\W*$|,))\b/i;
+const CORRECTION =
+  /^(?:no, )?(?:actually|wait)\b|\b(?:sorry|I meant?|make (?:that|it)|instead|correction|my mistake|change (?:that|it))\b/i;
+/** Statements before a correction that it can refer to. */
+const CORRECTION_RANGE = 4;
+
+export function isQuestion(sentence: string): boolean {
+  return QUESTION.test(sentence);
+}
+
+function createStatement(turn: Turn, text: string, questions: string[]): Statement {
+  const openQuestions = questions.filter((question) => OPEN_QUESTION.test(question));
+  const closedQuestions = questions.filter((question) => !OPEN_QUESTION.test(question));
+  const terms = extractTerms(text);
+  if (DENIAL.test(text)) {
+    terms.push(
+      ...closedQuestions.flatMap(extractTerms).map((term): Term => ({ ...term, polarity: "negative" })),
+    );
+  } else if (CONFIRMATION.test(text) && !/\bor\b(?! anything)/.test(closedQuestions.at(-1) ?? "")) {
+    // "Yes" confirms only the last question, and none of a list of alternatives.
+    terms.push(...extractTerms(closedQuestions.at(-1) ?? ""));
+  }
+  const topicTerms = openQuestions.flatMap(extractTerms);
+  return { ...turn, text, questionText: questions.join(" "), terms, topicTerms, isCorrected: false };
+}
+
+function isReplacedBy({ key, quantity }: Term, correction: Statement): boolean {
+  const values = correction.terms.filter(
+    (term) =>
+      term.polarity !== "negative" &&
+      term.quantity?.kind === quantity?.kind &&
+      term.quantity?.units[0]?.kind === quantity?.units[0]?.kind,
+  );
+  return quantity !== undefined && values.length > 0 && values.every((term) => term.key !== key);
+}
+
+function applyCorrection(statements: Statement[], correction: Statement): void {
+  const statement = statements
+    .slice(-CORRECTION_RANGE)
+    .findLast(({ terms }) => terms.some((term) => isReplacedBy(term, correction)));
+  if (!statement) return;
+  statement.terms = statement.terms.filter((term) => !isReplacedBy(term, correction));
+  statement.isCorrected = true;
+}
+
+/** Returns what `turns` assert. A question that gets no answer asserts nothing. */
+export function extractStatements(turns: Turn[]): Statement[] {
+  const statements: Statement[] = [];
+  let questions: string[] = [];
+  for (const turn of turns) {
+    for (const [index, sentence] of splitSentences(turn.text).entries()) {
+      if (isQuestion(sentence)) {
+        questions = index === 0 ? [sentence] : [...questions, sentence];
+        continue;
+      }
+      const statement = createStatement(turn, sentence, questions);
+      if (CORRECTION.test(sentence)) applyCorrection(statements, statement);
+      statements.push(statement);
+      questions = [];
+    }
+  }
+  return statements;
+}

@@ -1,0 +1,28 @@
+import type { Language, SummaryContent, TranslateResponse } from "@/packages/contract";
+import { extractValues } from "../quantities/values";
+
+export interface SummaryItem {
+  listName: keyof SummaryContent;
+  /** In English. */
+  text: string;
+  /** True when "I" or "we" in `text` is the other person. */
+  isOtherSpeakerQuote: boolean;
+  /** True when it rests on a caption that was marked for review. */
+  needsReview: boolean;
+}
+
+/** A doubtful translation is shown with its English, and withheld when it states another number. */
+function renderDoubtfulTranslation(english: string, chinese: string): string {
+  const values = extractValues(english, "en");
+  const hasOtherValue = extractValues(chinese, "zh").some((value) => !values.includes(value));
+  return hasOtherValue ? `（未能可靠翻译）${english}` : `${chinese}（译文待核对，原文：${english}）`;
+}
+
+/** The user reads the Chinese, and sends the English to the other person. */
+export function renderItem(item: SummaryItem, translation: TranslateResponse): Record<Language, string> {
+  let en = item.text;
+  let zh = translation.needsReview ? renderDoubtfulTranslation(en, translation.text) : translation.text;
+  if (item.isOtherSpeakerQuote) [en, zh] = [`You said: ${en}`, `对方说：${zh}`];
+  if (item.needsReview) [en, zh] = [`${en} (Please confirm.)`, `${zh}（请向对方确认）`];
+  return { en, zh };
+}

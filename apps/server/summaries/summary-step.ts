@@ -1,0 +1,116 @@
+import type { Language, Line, SummaryContent } from "@/packages/contract";
+import type { JobOptions, Summarizer } from "../inference/engines";
+import type { TranslationService } from "../translation/types";
+import { renderItem, type SummaryItem } from "./item";
+import { selectItems } from "./selection";
+import { toTitle } from "./title";
+import { getFirstChunk, toTurns } from "./transcript";
+import { verifySummary } from "./verification";
+
+/** Takes about as long as one chunk. */
+const TRANSLATIONS_PER_STEP = 10;
+
+/** Stored as JSON after every step. */
+export interface SummaryProgress {
+  nextLineIndex: number;
+  /** The first English title that the transcript supports. */
+  title?: string;
+  items: (SummaryItem & { texts?: Record<Language, string> })[];
+}
+
+export type StepResult =
+  { progress: SummaryProgress } | { contents: Record<Language, SummaryContent>; title: string | undefined };
+
+interface StepContext {
+  summarizer: Summarizer;
+  translationService: TranslationService;
+  jobOptions: JobOptions;
+}
+
+/** Translates, for the summary only, the Chinese lines whose translation failed during the session. */
+async function fillTranslations(
+  lines: Line[],
+  { translationService, jobOptions }: StepContext,
+): Promise<Line[]> {
+  const filledLines = [...lines];
+  for (const [index, line] of lines.entries()) {
+    if (line.srcLang === "en" || line.dstText !== "") continue;
+    const translation = await translationService.translateText(
+      { text: line.srcText, srcLang: "zh" },
+      jobOptions,
+    );
+    filledLines[index] = {
+      ...line,
+      dstText: translation.text,
+      needsReview: line.needsReview || translation.needsReview,
+    };
+  }
+  return filledLines;
+}
+
+async function summarizeNextChunk(
+  lines: Line[],
+  progress: SummaryProgress,
+  context: StepContext,
+): Promise<SummaryProgress> {
+  const chunk = getFirstChunk(lines.slice(progress.nextLineIndex));
+  const turns = toTurns(await fillTranslations(chunk, context));
+  const request = { turns: turns.map(({ speaker, text }) => ({ speaker, text })), noTraining: true } as const;
+  const summary =
+    turns.length > 0
+      ? verifySummary(await context.summarizer.summarize(request, context.jobOptions), turns)
+      : undefined;
+  const items = [...progress.items, ...(summary?.items ?? [])];
+  const nextLineIndex = progress.nextLineIndex + chunk.length;
+  return {
+    nextLineIndex,
+    title: progress.title ?? summary?.title,
+    items: nextLineIndex < lines.length ? items : selectItems(items, lines.length),
+  };
+}
+
+async function translateNextItems(
+  progress: SummaryProgress,
+  { translationService, jobOptions }: StepContext,
+): Promise<SummaryProgress> {
+  const items = structuredClone(progress.items);
+  for (const item of items.filter(({ texts }) => !texts).slice(0, TRANSLATIONS_PER_STEP)) {
+    item.texts = renderItem(
+      item,
+      await translationService.translateText({ text: item.text, srcLang: "en" }, jobOptions),
+    );
+  }
+  return { ...progress, items };
+}
+
+async function finishSummary(
+  { items, title }: SummaryProgress,
+  { translationService, jobOptions }: StepContext,
+): Promise<StepResult> {
+  function getContent(language: Language): SummaryContent {
+    const content: SummaryContent = { keyPoints: [], decisions: [], followUps: [] };
+    for (const item of items) content[item.listName].push(item.texts![language]);
+    return content;
+  }
+
+  return {
+    contents: { en: getContent("en"), zh: getContent("zh") },
+    title: title
+      ? toTitle(await translationService.translateText({ text: title, srcLang: "en" }, jobOptions))
+      : undefined,
+  };
+}
+
+/** Runs the next bounded piece of a summary: one chunk, a few item translations, or the title. */
+export async function runSummaryStep(
+  lines: Line[],
+  storedProgress: SummaryProgress | undefined,
+  context: StepContext,
+): Promise<StepResult> {
+  const progress = storedProgress ?? { nextLineIndex: 0, items: [] };
+  if (progress.nextLineIndex < lines.length)
+    return { progress: await summarizeNextChunk(lines, progress, context) };
+  if (progress.items.some(({ texts }) => !texts))
+    return { progress: await translateNextItems(progress, context) };
+  return finishSummary(progress, context);
+}

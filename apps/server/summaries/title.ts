@@ -1,0 +1,28 @@
+import { MAX_TITLE_LENGTH, type Line, type TranslateResponse } from "@/packages/contract";
+
+const HAN = /\p{Script=Han}/u;
+/** A shorter line is usually a greeting. */
+const MIN_TITLE_LINE_LENGTH = 8;
+
+function formatTitle(text: string): string {
+  const title = text.replace(/\s+/g, " ").replace(/^ |[ 。.]+$/g, "");
+  if (title.length <= MAX_TITLE_LENGTH) return title;
+  // Cuts neither a surrogate pair nor a number in two.
+  return `${title.slice(0, MAX_TITLE_LENGTH - 1).replace(/(?:\p{Surrogate}|[\d,.:]+)$/u, "")}…`;
+}
+
+/** Returns no title when the user could not read or trust the translation. */
+export function toTitle({ text, needsReview }: TranslateResponse): string | undefined {
+  return HAN.test(text) && !needsReview ? formatTitle(text) : undefined;
+}
+
+/** The title of a record that has no generated one: the Chinese of its first substantial line. */
+export function getTranscriptTitle(lines: Line[]): string {
+  const texts = lines
+    .filter((line) => !line.needsReview)
+    .map((line) => (line.srcLang === "zh" ? line.srcText : line.dstText))
+    .filter((text) => HAN.test(text));
+  return formatTitle(
+    texts.find((text) => text.length >= MIN_TITLE_LINE_LENGTH) ?? texts[0] ?? lines[0]?.srcText ?? "",
+  );
+}
