@@ -3,13 +3,14 @@ import path from "node:path";
 import { build } from "esbuild";
 
 const SERVER_DIRECTORY = import.meta.dirname;
-const OUTPUT_DIRECTORY = path.resolve(SERVER_DIRECTORY, "../../dist/server");
+const REPOSITORY_ROOT = path.resolve(SERVER_DIRECTORY, "../..");
+const OUTPUT_DIRECTORY = path.join(REPOSITORY_ROOT, "dist/server");
 
 await rm(OUTPUT_DIRECTORY, { recursive: true, force: true });
 // Every output is in one directory, where `index` finds the worker and the migrations by relative path.
 await build({
-  absWorkingDir: SERVER_DIRECTORY,
-  entryPoints: ["index.ts", "backup.ts", "inference/inference-worker.ts"],
+  absWorkingDir: REPOSITORY_ROOT,
+  entryPoints: ["apps/server/index.ts", "apps/server/backup.ts", "apps/server/inference/inference-worker.ts"],
   entryNames: "[name]",
   outdir: OUTPUT_DIRECTORY,
   outExtension: { ".js": ".mjs" },

@@ -1,14 +1,14 @@
 import type { ServerConfig } from "./config";
 import { createServer, type ServerDependencies } from "./create-server";
 import { getDatabasePath, openDatabase } from "./database/connection";
-import type { Engines } from "./inference/engines";
+import type { RunningEngines } from "./inference/start-engines";
 import type { Logger } from "./logger";
 
-interface EntryDependencies extends Pick<
+export interface EntryDependencies extends Pick<
   ServerDependencies,
   "logger" | "provider" | "receiptVerifier" | "createExtraRouter"
 > {
-  startEngines(config: ServerConfig, logger: Logger): Engines & { close(): Promise<void> };
+  startEngines(config: ServerConfig, logger: Logger): RunningEngines;
 }
 
 /** The handlers stay installed, because a terminal and npm each deliver the same signal. */

@@ -1,3 +1,4 @@
+import { readFile } from "node:fs/promises";
 import { and, eq, isNull } from "drizzle-orm";
 import { Router } from "express";
 import { z } from "zod";
@@ -56,6 +57,13 @@ export function createDevRouter(services: Services, issuer: LocalIssuer): Router
       .run();
     if (changes === 0) throw new ApiError("not_found", "The caller has no live session");
     response.json({ elapsedSeconds });
+  });
+
+  // The dev app's stand-in banner links to this page.
+  router.get("/dev/docs/models.md", async (_request, response) => {
+    response
+      .type("text/plain")
+      .send(await readFile(new URL("../../docs/models.md", import.meta.url), "utf8"));
   });
 
   return router;

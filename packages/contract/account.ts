@@ -1,15 +1,17 @@
 import { z } from "zod";
 
-function isKnownTimeZone(timeZone: string): boolean {
-  try {
-    Intl.DateTimeFormat("en", { timeZone });
-    return true;
-  } catch {
-    return false;
-  }
-}
-
-const timeZoneSchema = z.string().max(64).refine(isKnownTimeZone, "must be an IANA time zone");
+/** Yields the canonical name, so that every spelling of one zone is stored and cached once. */
+const timeZoneSchema = z
+  .string()
+  .max(64)
+  .transform((timeZone, context) => {
+    try {
+      return Intl.DateTimeFormat("en", { timeZone }).resolvedOptions().timeZone;
+    } catch {
+      context.addIssue("must be an IANA time zone");
+      return z.NEVER;
+    }
+  });
 
 export const guestRequestSchema = z.object({ deviceId: z.uuid(), timeZone: timeZoneSchema });
 export type GuestRequest = z.infer<typeof guestRequestSchema>;

@@ -39,8 +39,9 @@ function getSchemaVersion(client: Sqlite.Database): number {
 
 /** Uses a read-only connection, so a file that is refused stays byte for byte the same. */
 function verifyFile(file: DatabaseFile, migrationsFolder: string): void {
-  // SQLite would treat an empty file as a new database.
-  if (statSync(file.filePath).size === 0) throw new Error("the file is truncated to 0 bytes");
+  const { size } = statSync(file.filePath);
+  // SQLite would treat a file of 0 or 1 bytes as a new database.
+  if (size <= 1) throw new Error(`the file is truncated to ${size} bytes; restore a backup or delete it`);
   const client = connectToFile(file, { readonly: true });
   try {
     if (client.pragma("quick_check(1)", { simple: true }) !== "ok") {

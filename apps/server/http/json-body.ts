@@ -1,5 +1,5 @@
 import { isUtf8 } from "node:buffer";
-import express, { Router, type Request, type RequestHandler } from "express";
+import express, { type Request, type RequestHandler } from "express";
 import { requireUserId } from "../auth/principal";
 import { ApiError } from "./api-error";
 
@@ -28,11 +28,11 @@ export function createJsonParser(limit = MAX_BODY_BYTES): RequestHandler {
   };
 }
 
-/** Accepts a large body only on the routes that save a record, and only from a signed-in user. */
-export function createRecordJsonParser(): Router {
+/** Accepts a large body, but only from a signed-in user. */
+export function createRecordJsonParser(): RequestHandler {
   const parseJson = createJsonParser(MAX_RECORD_BODY_BYTES);
-  return Router().use(["/sessions/:id/lines", "/sessions/:id/summary"], (request, response, next) => {
+  return (request, response, next) => {
     requireUserId(response);
     parseJson(request, response, next);
-  });
+  };
 }

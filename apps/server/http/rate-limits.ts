@@ -1,4 +1,4 @@
-import { Router, type RequestHandler } from "express";
+import type { RequestHandler } from "express";
 import { rateLimit, type Options } from "express-rate-limit";
 import { getBearerToken } from "../auth/authenticate";
 import { getPrincipal } from "../auth/principal";
@@ -32,39 +32,33 @@ function createTokenLimiter(limit: number, windowSeconds = MINUTE_SECONDS): Requ
   return createLimiter(limit, windowSeconds, getBearerToken);
 }
 
-/** Limits of the routes that need no token. */
-export function createAddressLimits(): Router {
-  return Router()
-    .post("/auth/guest", createLimiter(60, MINUTE_SECONDS))
-    .post("/auth/session", createLimiter(120, MINUTE_SECONDS));
-}
-
-export function createSpeechLimit(): Router {
-  return Router().post("/stt", createTokenLimiter(500, LIVE_WINDOW_SECONDS));
-}
-
-/** Limits of the authenticated JSON routes. It runs before their bodies are read. */
-export function createTokenLimits(): Router {
-  const limitInviteAttempts = createLimiter(
-    30,
-    MINUTE_SECONDS,
-    (_request, response) => getPrincipal(response).ownerId,
-  );
-  return Router()
-    .post("/sessions", createTokenLimiter(240))
-    .post("/tts", createTokenLimiter(120))
-    .post("/invites/redeem", limitInviteAttempts)
-    .use(createTokenLimiter(500, LIVE_WINDOW_SECONDS));
-}
-
 /** Needs the parsed body, because the caller's live session has a higher limit. */
-export function createTranslationLimit(sessionService: SessionService): Router {
+function createTranslationLimiter(sessionService: SessionService): RequestHandler {
   const limitInSession = createTokenLimiter(250, LIVE_WINDOW_SECONDS);
   const limitOutsideSession = createTokenLimiter(240);
-  return Router().post("/translate", (request, response, next) => {
+  return (request, response, next) => {
     const { sessionId } = request.body as { sessionId?: unknown };
     const isLive =
       typeof sessionId === "string" && sessionService.isLiveSession(getPrincipal(response), sessionId);
     return (isLive ? limitInSession : limitOutsideSession)(request, response, next);
-  });
+  };
+}
+
+/** Limiters of the routes that need no token. */
+export function createAddressLimiters(): Record<"guestRegistration" | "signIn", RequestHandler> {
+  return { guestRegistration: createLimiter(60, MINUTE_SECONDS), signIn: createLimiter(120, MINUTE_SECONDS) };
+}
+
+/** Limiters that run after authentication. */
+export function createCallerLimiters(
+  sessionService: SessionService,
+): Record<"audio" | "json" | "translation" | "sessionStart" | "synthesis" | "redemption", RequestHandler> {
+  return {
+    audio: createTokenLimiter(500, LIVE_WINDOW_SECONDS),
+    json: createTokenLimiter(500, LIVE_WINDOW_SECONDS),
+    translation: createTranslationLimiter(sessionService),
+    sessionStart: createTokenLimiter(240),
+    synthesis: createTokenLimiter(120),
+    redemption: createLimiter(30, MINUTE_SECONDS, (_request, response) => getPrincipal(response).ownerId),
+  };
 }
