@@ -1,10 +1,11 @@
+import { useMutation } from "@tanstack/react-query";
 import { useState, type ReactElement } from "react";
 import { Button } from "@/packages/components/button";
 import { Card } from "@/packages/components/card";
 import { Dialog } from "@/packages/components/dialog";
 import { ErrorNotice } from "@/packages/components/error-notice";
 import { Text } from "@/packages/components/text";
-import { useAuth, useLeaveAccount } from "@/packages/hooks/use-auth";
+import { useAuth } from "@/packages/hooks/use-auth";
 import { useIsLive } from "@/packages/hooks/use-live";
 import { useMessages } from "@/packages/hooks/use-messages";
 import { useRuntime } from "@/packages/hooks/use-runtime";
@@ -20,16 +21,16 @@ const STATUS_MESSAGES = {
 } as const;
 
 export function AccountCard(): ReactElement {
-  const { getUserScope } = useRuntime();
+  const runtime = useRuntime();
   const navigation = useAppNavigation();
   const messages = useMessages(accountCatalogue);
   const { status, userId } = useAuth();
   const isLive = useIsLive();
-  const signOut = useLeaveAccount("signOut");
+  const signOut = useMutation({ mutationFn: runtime.signOut });
   const [unsyncedCount, setUnsyncedCount] = useState(0);
 
   function requestSignOut(): void {
-    const scope = getUserScope();
+    const scope = runtime.getUserScope();
     const recordCount = scope ? countUnsyncedRecords(scope) : 0;
     if (recordCount === 0) signOut.mutate();
     setUnsyncedCount(recordCount);

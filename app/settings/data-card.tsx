@@ -1,18 +1,20 @@
+import { useMutation, type UseMutationResult } from "@tanstack/react-query";
 import { useEffect, useState, type ReactElement } from "react";
 import { Button } from "@/packages/components/button";
 import { Card } from "@/packages/components/card";
 import { Dialog } from "@/packages/components/dialog";
 import { ErrorNotice } from "@/packages/components/error-notice";
 import { Notice } from "@/packages/components/notice";
-import { useAuth, useLeaveAccount } from "@/packages/hooks/use-auth";
+import { useAuth } from "@/packages/hooks/use-auth";
 import { useIsLive } from "@/packages/hooks/use-live";
 import { useMessages } from "@/packages/hooks/use-messages";
+import { useRuntime } from "@/packages/hooks/use-runtime";
 import { accountCatalogue } from "@/packages/lib/i18n/account";
 import { SubscriptionLink } from "../paywall/subscription-link";
 import { PrivacyLink } from "../privacy/privacy-link";
 
 /** Mounted only while signed in, so the dialog closes when the deletion signs the user out. */
-function DeleteAccountButton({ deletion }: { deletion: ReturnType<typeof useLeaveAccount> }): ReactElement {
+function DeleteAccountButton({ deletion }: { deletion: UseMutationResult<void, Error, void> }): ReactElement {
   const messages = useMessages(accountCatalogue);
   const isLive = useIsLive();
   const [isDialogOpen, setIsDialogOpen] = useState(false);
@@ -59,7 +61,7 @@ function DeleteAccountButton({ deletion }: { deletion: ReturnType<typeof useLeav
 export function DataCard(): ReactElement {
   const messages = useMessages(accountCatalogue);
   const isSignedIn = useAuth().status === "signed_in";
-  const deletion = useLeaveAccount("deleteAccount");
+  const deletion = useMutation({ mutationFn: useRuntime().deleteAccount });
   const { reset: resetDeletion } = deletion;
 
   useEffect(() => {

@@ -1,13 +1,15 @@
 import { useFocusEffect } from "@react-navigation/native";
+import { useMutation } from "@tanstack/react-query";
 import { useCallback, type ReactElement } from "react";
 import { Button } from "@/packages/components/button";
 import { EmptyState } from "@/packages/components/empty-state";
 import { ErrorNotice } from "@/packages/components/error-notice";
 import { Notice } from "@/packages/components/notice";
 import { Screen, ScreenBody } from "@/packages/components/screen";
-import { useAuth, useSignIn } from "@/packages/hooks/use-auth";
+import { useAuth } from "@/packages/hooks/use-auth";
 import { useIsLive } from "@/packages/hooks/use-live";
 import { useMessages } from "@/packages/hooks/use-messages";
+import { useRuntime } from "@/packages/hooks/use-runtime";
 import { accountCatalogue } from "@/packages/lib/i18n/account";
 import { PrivacyLink } from "../privacy/privacy-link";
 import { useAppNavigation } from "../routes";
@@ -17,7 +19,12 @@ export function SignInScreen(): ReactElement {
   const messages = useMessages(accountCatalogue);
   const { status } = useAuth();
   const isLive = useIsLive();
-  const { mutate: signIn, reset: resetSignIn, isPending, error } = useSignIn();
+  const {
+    mutate: signIn,
+    reset: resetSignIn,
+    isPending,
+    error,
+  } = useMutation({ mutationFn: useRuntime().signIn });
 
   useFocusEffect(
     useCallback(() => {
