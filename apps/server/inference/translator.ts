@@ -17,7 +17,7 @@ export const TRANSLATOR_CONTEXT = {
 
 const SELF_CHECK_REQUESTS: TranslationRequest[] = [
   { text: "See you tomorrow.", srcLang: "en" },
-  { text: "我头疼。", srcLang: "zh" },
+  { text: "谢谢你。", srcLang: "zh" },
 ];
 
 /** Allows about twice the expected output, so that a repetition loop ends early. */

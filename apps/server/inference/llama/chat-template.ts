@@ -12,14 +12,15 @@ const MESSAGE_PLACEHOLDER = "MESSAGE_PLACEHOLDER";
 export function renderChatTemplate(
   model: Pick<ResolveChatWrapperOptions, "fileInfo" | "tokenizer">,
 ): ChatTemplate {
-  // "discourage" appends an empty thought even for a model that has none, which then may answer nothing.
-  const hasThoughts = model.fileInfo?.metadata.tokenizer.chat_template?.includes("<think>");
+  const template = model.fileInfo?.metadata.tokenizer.chat_template;
+  if (!template) throw new Error("The GGUF file has no tokenizer.chat_template");
   const chatWrapper = resolveChatWrapper({
     fileInfo: model.fileInfo,
     tokenizer: model.tokenizer,
     customWrapperSettings: {
-      qwen: { thoughts: hasThoughts ? "discourage" : "auto" },
-      jinjaTemplate: { reasoning: false },
+      // "discourage" appends an empty thought even for a model that has none, which then may answer nothing.
+      qwen: { thoughts: template.includes("<think>") ? "discourage" : "auto" },
+      jinjaTemplate: { template, reasoning: false },
     },
   });
   const values = chatWrapper?.generateContextState({
