@@ -95,7 +95,8 @@ export function createCachingTranslator(translator: Translator): Translator {
   return {
     async translate(request, job) {
       job.signal?.throwIfAborted();
-      const key = `${request.srcLang}:${request.text}`;
+      // Partial and final recognition often differ only in letter case and the closing period.
+      const key = `${request.srcLang}:${request.text.toLowerCase().replace(/[.。]$/, "")}`;
       const cached = cache.get(key);
       if (cached) return cached.translation;
       const pendingCall = pendingCalls.get(key);
