@@ -1,18 +1,15 @@
 import { detectLanguage, type Language, type Line } from "@/packages/contract";
 
 export interface Phrase {
-  /** A `filler` or an `empty_relay` makes no line. */
-  kind: Line["kind"] | "empty_relay" | "filler";
+  /** An `empty_relay` makes no line, nor does `blank` text, which the server also sends for fillers and noise. */
+  kind: Line["kind"] | "empty_relay" | "blank";
   srcLang: Language;
   srcText: string;
 }
 
 /** Punctuation that cannot start a message. It excludes a minus sign, a currency sign and an opening quote. */
 const SEPARATOR = "(?:[\\s,，、.。:：;；!！?？…~～—]|-(?!\\d))";
-/** "Uh-huh", "uh-uh" and "mm-hmm" are answers, and "ER" is a place, so none of them matches. */
-const FILLER =
-  "(?:\\b(?:[Uu]+[hm]+|[Ee]r+m*|[AEae]h+|[Hh]m+|[Mm]m+)\\b(?!-\\w|\\s+[Hh])|[呃嗯啊哦噢唉哎诶额唔])";
-const HESITATION = `(?:${FILLER}|[那这這][个個]|就是|然[后後]|${SEPARATOR})`;
+const HESITATION = `(?:\\b[Uu][hm]\\b|[呃嗯啊哦噢唉哎诶额唔]|[那这這][个個]|就是|然[后後]|${SEPARATOR})`;
 const LEAD_IN = `(?:${HESITATION}|好的?|麻[烦煩]|[请請你您那就再先]|[帮幫]我)`;
 
 const TRIGGER = new RegExp(
@@ -30,7 +27,6 @@ const TRIGGER_SUFFIX = new RegExp(
   `^(?:一下|一[声聲]|[说說](?!明[^天年早晚])|[吧啊呀])(?=$|${SEPARATOR}|[我你您今明昨])`,
 );
 const LEADING_SEPARATORS = new RegExp(`^${SEPARATOR}+`);
-const FILLERS = new RegExp(FILLER, "g");
 const HESITATIONS = new RegExp(HESITATION, "g");
 const LETTER = /\p{L}/u;
 const LETTER_OR_DIGIT = /[\p{L}\p{N}]/u;
@@ -60,6 +56,6 @@ export function classifyPhrase(text: string, spokenLanguage: Language = "en"): P
       : { kind: "relay", srcLang: "zh", srcText: message };
   }
   const srcLang = LETTER.test(srcText) ? detectLanguage(srcText) : spokenLanguage;
-  if (!LETTER_OR_DIGIT.test(srcText.replace(FILLERS, ""))) return { kind: "filler", srcLang, srcText };
+  if (!LETTER_OR_DIGIT.test(srcText)) return { kind: "blank", srcLang, srcText };
   return { kind: srcLang === "zh" ? "said" : "heard", srcLang, srcText };
 }

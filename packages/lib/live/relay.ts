@@ -17,8 +17,8 @@ const POLL_INTERVAL_MS = 20;
 interface RelayMessage {
   captionIds: string[];
   endMs: number;
-  /** `manual`: no part of it plays automatically any more. */
-  state: "translating" | "synthesizing" | "ready" | "manual";
+  /** True once no part of it may play automatically any more. */
+  isManual: boolean;
 }
 
 export interface RelayQueue {
@@ -26,8 +26,6 @@ export interface RelayQueue {
   isRelayExpected(startMs: number): boolean;
   addEmptyRelay(segment: Segment): void;
   addRelay(captionId: string, segment: Segment): void;
-  /** A hesitation after a relay keeps the continuation window open. */
-  addHesitation(segment: Segment): void;
   updateSpeechState(response: SttResponse): void;
   /** While disabled, every relay waits for a tap, including those already queued. */
   setAutoplay(isEnabled: boolean): void;
@@ -68,7 +66,7 @@ export function createRelayQueue(
   }
 
   function requireTap(message: RelayMessage): void {
-    message.state = "manual";
+    message.isManual = true;
     queuedMessages.delete(message);
     for (const id of message.captionIds) {
       captions.updateCaption(id, {
@@ -77,43 +75,32 @@ export function createRelayQueue(
     }
   }
 
-  async function prefetchMessage(message: RelayMessage, id: string, text: string): Promise<void> {
-    message.state = "synthesizing";
-    if (!(await speechPlayer.prefetchSpeech({ id, text }))) requireTap(message);
-    else if (queuedMessages.has(message)) message.state = "ready";
-  }
-
-  /** Resolves to whether `message` may play now. */
+  /** Synthesizes each part as soon as it is translated, and resolves to whether `message` may play now. */
   async function waitUntilPlayable(message: RelayMessage): Promise<boolean> {
-    while (message.state !== "manual" && !isLate(message)) {
-      const parts = message.captionIds.flatMap((id) => captions.getCaption(id) ?? []);
-      const isTapped = parts.some(({ id, spoken }) => spoken || id === speechPlayer.getActiveId());
-      if (isTapped || parts.some(({ needsReview, state }) => needsReview || state === "failed")) break;
-      if (message.state === "translating" && parts[0]?.state === "final") {
-        void prefetchMessage(message, parts[0].id, parts[0].dstText);
+    const speechStates = new Map<string, "loading" | "ready" | "failed">();
+    while (!message.isManual && !isLate(message)) {
+      for (const id of message.captionIds) {
+        const part = captions.getCaption(id);
+        if (!part || part.needsReview || part.state === "failed" || speechStates.get(id) === "failed")
+          return false;
+        if (part.spoken || id === speechPlayer.getActiveId()) return false;
+        if (part.state !== "final" || speechStates.has(id)) continue;
+        speechStates.set(id, "loading");
+        void speechPlayer
+          .prefetchSpeech({ id, text: part.dstText })
+          .then((isReady) => speechStates.set(id, isReady ? "ready" : "failed"));
       }
-      const isReady = message.state === "ready" && parts.every(({ state }) => state === "final");
-      if (isReady && canStartPlayback(message)) return true;
+      if (message.captionIds.every((id) => speechStates.get(id) === "ready") && canStartPlayback(message))
+        return true;
       await waitForDelay(POLL_INTERVAL_MS);
     }
     return false;
   }
 
   async function playMessage(message: RelayMessage): Promise<void> {
-    if (await waitUntilPlayable(message)) {
-      for (const [index, id] of message.captionIds.entries()) {
-        if (message.state === "manual") break;
-        const playback = speakCaption(context, id);
-        const nextPart = captions.getCaption(message.captionIds[index + 1] ?? "");
-        // The delay lets the player first request the next chunk of the part that is playing.
-        if (nextPart)
-          setTimeout(
-            () => speechPlayer.prefetchSpeech({ id: nextPart.id, text: nextPart.dstText }),
-            POLL_INTERVAL_MS,
-          );
-        if (!(await playback)) break;
-      }
-    }
+    let shouldContinue = await waitUntilPlayable(message);
+    for (const id of message.captionIds)
+      shouldContinue &&= !message.isManual && (await speakCaption(context, id));
     requireTap(message);
   }
 
@@ -133,7 +120,7 @@ export function createRelayQueue(
       const message: RelayMessage = findContinuedMessage(startMs) ?? {
         captionIds: [],
         endMs,
-        state: "translating",
+        isManual: false,
       };
       message.captionIds.push(captionId);
       message.endMs = endMs;
@@ -142,12 +129,7 @@ export function createRelayQueue(
         queuedMessages.add(message);
         lastPlayback = lastPlayback.then(() => playMessage(message));
       }
-      if (!isAutoplayEnabled || message.state === "manual") requireTap(message);
-    },
-
-    addHesitation({ startMs, endMs }) {
-      const message = findContinuedMessage(startMs);
-      if (message) message.endMs = endMs;
+      if (!isAutoplayEnabled || message.isManual) requireTap(message);
     },
 
     updateSpeechState(response) {

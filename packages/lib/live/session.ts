@@ -13,6 +13,8 @@ const NOT_HEARING_DELAY_MS = 30_000;
 const CAPTURE_TAIL_MS = 150;
 /** Bounds the end of a session whose server keeps answering and never finishes. */
 const END_TIMEOUT_MS = 60_000;
+/** The time left to translations after the upload has failed. */
+const FAILED_END_TIMEOUT_MS = 3_000;
 
 export interface LiveSession {
   notifyUploader(): void;
@@ -98,14 +100,14 @@ export function runSession(
   }
 
   async function finishCaptions(): Promise<void> {
-    const timeout = setTimeout(() => requests.abort(), END_TIMEOUT_MS);
+    const abortTimer = createTimer();
+    abortTimer.start(END_TIMEOUT_MS, () => requests.abort());
     if (!(await uploader.finishUpload())) {
-      if (store.getState().notice === "reconnecting") requests.abort();
+      abortTimer.start(FAILED_END_TIMEOUT_MS, () => requests.abort());
       transcript.keepDrafts();
-      if (audio.getUnsentMs() > 0) captions.markDroppedAudio(audio.getConfirmedMs());
     }
     await context.finalTranslator.waitUntilSaved();
-    clearTimeout(timeout);
+    abortTimer.cancel();
   }
 
   resetHearingTimer();

@@ -30,12 +30,16 @@ function waitWithTimeout<Result>(
   timeoutMs: number,
   signal: AbortSignal,
 ): Promise<Result> {
-  const timer = createTimer();
   return new Promise<Result>((resolve, reject) => {
-    timer.start(timeoutMs, () => reject(new Error(`Operation exceeded timeoutMs ${timeoutMs}`)));
-    signal.addEventListener("abort", () => reject(new Error("Operation was aborted")));
-    operation.then(resolve, reject);
-  }).finally(timer.cancel);
+    const rejectWait = (): void =>
+      reject(new Error(`Operation was aborted or exceeded timeoutMs ${timeoutMs}`));
+    const timeout = setTimeout(rejectWait, timeoutMs);
+    signal.addEventListener("abort", rejectWait);
+    void operation.then(resolve, reject).finally(() => {
+      clearTimeout(timeout);
+      signal.removeEventListener("abort", rejectWait);
+    });
+  });
 }
 
 export function createSpeechPlayer({ api, services, getVoiceId }: LiveDependencies): CachingSpeechPlayer {

@@ -63,7 +63,7 @@ export function createTranscript(
   function applyDraft(segment: Segment): Caption | undefined {
     const { kind, ...source } = classifyPhrase(segment.text, segment.language);
     if (kind === "empty_relay") return removeDraft(getCaptionId(segment));
-    if (kind === "filler") return undefined;
+    if (kind === "blank") return undefined;
     draftSegments.set(getCaptionId(segment), segment);
     // The partial recognizer mishears the trigger, so only final text makes a relay.
     return showSegment(segment, {
@@ -77,18 +77,17 @@ export function createTranscript(
   function applyFinal(segment: Segment): Caption | undefined {
     const id = getCaptionId(segment);
     const { kind, ...source } = classifyPhrase(segment.text, segment.language);
-    const hasMessage = !isHesitation(source.srcText);
     if (kind === "empty_relay") relays.addEmptyRelay(segment);
-    else if (segment.text && !hasMessage) relays.addHesitation(segment);
-    if (kind === "empty_relay" || kind === "filler") return removeDraft(id);
+    if (kind === "empty_relay" || kind === "blank") return removeDraft(id);
 
-    const isRelay =
-      kind === "relay" || (kind === "said" && hasMessage && relays.isRelayExpected(segment.startMs));
+    const isImplicitRelay =
+      kind === "said" && relays.isRelayExpected(segment.startMs) && !isHesitation(source.srcText);
+    const isRelay = kind === "relay" || isImplicitRelay;
     const isEndMissing = audio.isBeforeGap(segment.endMs);
     // A relay that lost either end must not be spoken as if it were whole.
-    const needsReview =
-      !!segment.needsReview ||
-      (isRelay && (isEndMissing || (kind === "said" && audio.isAfterGap(segment.startMs))));
+    const isIncompleteRelay =
+      (isRelay && isEndMissing) || (isImplicitRelay && audio.isAfterGap(segment.startMs));
+    const needsReview = !!segment.needsReview || isIncompleteRelay;
     const caption = showSegment(segment, {
       ...source,
       kind: isRelay ? "relay" : kind,

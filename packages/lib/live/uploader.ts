@@ -1,24 +1,33 @@
-import { MAX_UPLOAD_SECONDS, SAMPLE_RATE, type SttResponse } from "@/packages/contract";
+import {
+  MAX_UPLOAD_SECONDS,
+  SAMPLE_RATE,
+  type Segment,
+  type SttQuery,
+  type SttResponse,
+} from "@/packages/contract";
 import { getErrorCode, type RequestErrorCode } from "../api/request-error";
 import { isTransientError } from "../api/retry-policy";
 import type { AudioBatch, AudioQueue } from "./audio-queue";
+import { type ConnectionListener, createConnectionMonitor } from "./connection-monitor";
 import { createTimer, waitForDelay } from "./timing";
 import type { LiveApi } from "./types";
 
 /** At most 15 requests a second. It is shorter than a capture buffer, so it delays none in a steady stream. */
 const MIN_REQUEST_INTERVAL_MS = 70;
-const POLL_INTERVAL_MS = 150;
-const MAX_RETRY_DELAY_MS = 1_000;
-/** A failure or a slow response shorter than this is not reported. */
-const RECONNECTING_DELAY_MS = 2_000;
+/** The wait for audio before an empty request asks for a pending segment. */
+const POLL_DELAY_MS = 80;
+/** Added to a batch's duration. Without a flush the server answers at once, so a longer wait means a lost response. */
+const RESPONSE_TIMEOUT_MS = 4_000;
 /** How long `finishUpload` retries without any success. */
 const FINISH_RETRY_MS = 5_000;
-/** Batches double from this size after a failure, so that a slow link makes progress within the request timeout. */
+/** Batches double from this size after a failure, so that a slow link still makes progress. */
 const MIN_BATCH_SECONDS = 1;
 /** A flush waits for recognition, so a longer backlog is polled instead, or the request could time out. */
 const MAX_FLUSHED_SEGMENT_COUNT = 2;
+/** Some audio is always in transit when a limit ends the session, and gets no marker. */
+const MAX_TRANSIT_MS = 1_000;
 
-interface UploaderOptions {
+interface UploaderOptions extends ConnectionListener {
   api: Pick<LiveApi, "uploadAudio">;
   sessionId: string;
   queue: AudioQueue;
@@ -26,9 +35,6 @@ interface UploaderOptions {
   /** Each final segment appears in exactly one response, in index order. */
   onResponse(response: SttResponse): void;
   onAudioDropped(positionMs: number): void;
-  onConnectionLost(): void;
-  /** Follows every failure, including one too short for `onConnectionLost`. */
-  onConnectionRestored(): void;
   /** The server accepts no more audio, and the caller must append none. */
   onRefused(code: RequestErrorCode): void;
 }
@@ -40,17 +46,20 @@ export interface Uploader {
   finishUpload(): Promise<boolean>;
 }
 
+function toDurationMs(sampleCount: number): number {
+  return (sampleCount * 1_000) / SAMPLE_RATE;
+}
+
 /** Keeps one `/stt` request in flight; the next carries the audio captured meanwhile. */
 export function startUploader(options: UploaderOptions): Uploader {
-  const { api, sessionId, queue, signal } = options;
-  const pollTimer = createTimer();
-  const connectionTimer = createTimer();
+  const { api, sessionId, queue, signal, onAudioDropped } = options;
+  const connection = createConnectionMonitor(options);
+  const timer = createTimer();
   let resumeLoop = (): void => {};
+  let request: AbortController | undefined;
   let fromSegmentIndex = 0;
-  let pendingSegmentCount = 0;
+  let pendingSegments: Segment[] = [];
   let batchSeconds = MAX_UPLOAD_SECONDS;
-  let failureCount = 0;
-  let isConnectionLost = false;
   let isFlushed = true;
   let isRefused = false;
   let isFinishing = false;
@@ -58,32 +67,28 @@ export function startUploader(options: UploaderOptions): Uploader {
 
   function shouldFlush({ samples, isLast }: AudioBatch): boolean {
     const hasBacklog =
-      pendingSegmentCount > MAX_FLUSHED_SEGMENT_COUNT || samples.length > MIN_BATCH_SECONDS * SAMPLE_RATE;
+      pendingSegments.length > MAX_FLUSHED_SEGMENT_COUNT || samples.length > MIN_BATCH_SECONDS * SAMPLE_RATE;
     return isRefused || (isLast && !hasBacklog && (isFinishing || queue.isInGap()));
   }
 
-  function startConnectionTimer(): void {
-    connectionTimer.start(RECONNECTING_DELAY_MS, () => {
-      if (!isConnectionLost) options.onConnectionLost();
-      isConnectionLost = true;
-    });
+  /** A proxy can hide a restart. No error then causes a resend, and the pending speech is missing from the response. */
+  function detectLostSpeech({ sampleOffset }: SttQuery, { segments }: SttResponse): void {
+    const startMs = pendingSegments[0]?.startMs ?? Infinity;
+    const isListed = segments.some((segment) => segment.startMs <= startMs);
+    if (!isListed && startMs < toDurationMs(sampleOffset)) onAudioDropped(startMs - 1);
   }
 
-  function handleResponse(response: SttResponse, flush: boolean): void {
-    const segments = response.segments.filter(({ index }) => index >= fromSegmentIndex);
-    const finalSegments = segments.filter(({ isFinal }) => isFinal);
-    fromSegmentIndex = (finalSegments.at(-1)?.index ?? fromSegmentIndex - 1) + 1;
-    pendingSegmentCount = segments.length - finalSegments.length;
-    isFlushed = flush && pendingSegmentCount === 0;
+  function handleResponse(query: SttQuery, response: SttResponse): void {
+    detectLostSpeech(query, response);
+    fromSegmentIndex =
+      (response.segments.findLast(({ isFinal }) => isFinal)?.index ?? fromSegmentIndex - 1) + 1;
+    pendingSegments = response.segments.filter(({ isFinal }) => !isFinal);
+    isFlushed = query.flush && pendingSegments.length === 0;
     batchSeconds = Math.min(2 * batchSeconds, MAX_UPLOAD_SECONDS);
     lastProgressTime = performance.now();
     queue.confirmResponse(response);
-
-    connectionTimer.cancel();
-    if (failureCount > 0 || isConnectionLost) options.onConnectionRestored();
-    failureCount = 0;
-    isConnectionLost = false;
-    options.onResponse({ ...response, segments });
+    connection.recordSuccess();
+    options.onResponse(response);
   }
 
   /** Returns whether to continue. After a limit, the server still answers an empty flush with the last words. */
@@ -91,7 +96,8 @@ export function startUploader(options: UploaderOptions): Uploader {
     if (isRefused) return false;
     isRefused = true;
     options.onRefused(code);
-    if (queue.getUnsentMs() > MIN_BATCH_SECONDS * 1_000) options.onAudioDropped(queue.getConfirmedMs());
+    if (queue.getPositionMs() - queue.getConfirmedMs() > MAX_TRANSIT_MS)
+      onAudioDropped(queue.getConfirmedMs());
     queue.discardAudio();
     return true;
   }
@@ -102,24 +108,30 @@ export function startUploader(options: UploaderOptions): Uploader {
     if (isFinishing && performance.now() - lastProgressTime >= FINISH_RETRY_MS) return false;
     // A typed error comes from the same server process, which still has the audio.
     if (getErrorCode(error) === "network_error") queue.rewindQueue();
-    if (failureCount === 0) startConnectionTimer();
     batchSeconds = MIN_BATCH_SECONDS;
-    await waitForDelay(Math.min(MIN_REQUEST_INTERVAL_MS * 2 ** failureCount++, MAX_RETRY_DELAY_MS));
+    await waitForDelay(connection.recordFailure());
     return true;
   }
 
   /** Resolves to whether to continue. */
   function sendBatch(): Promise<boolean> {
-    if (queue.hasOverflowed()) options.onAudioDropped(queue.getConfirmedMs());
+    if (queue.hasOverflowed()) onAudioDropped(queue.getConfirmedMs());
     const batch = queue.getBatch(batchSeconds);
     const flush = shouldFlush(batch);
     isFlushed = false;
-    if (!flush && failureCount === 0) startConnectionTimer();
+    request = new AbortController();
+    if (!flush) {
+      connection.recordRequest();
+      timer.start(RESPONSE_TIMEOUT_MS + toDurationMs(batch.samples.length), () => request?.abort());
+    }
     const query = { sessionId, sampleOffset: batch.sampleOffset, fromSegmentIndex, flush };
-    return api.uploadAudio(query, batch.samples, signal).then((response) => {
-      handleResponse(response, flush);
-      return true;
-    }, handleFailure);
+    return api
+      .uploadAudio(query, batch.samples, request.signal)
+      .finally(timer.cancel)
+      .then((response) => {
+        handleResponse(query, response);
+        return true;
+      }, handleFailure);
   }
 
   function hasRequestToSend(): boolean {
@@ -132,19 +144,20 @@ export function startUploader(options: UploaderOptions): Uploader {
         if (isFinishing) return true;
         await new Promise<void>((resolve) => {
           resumeLoop = resolve;
-          if (pendingSegmentCount > 0) pollTimer.start(POLL_INTERVAL_MS - MIN_REQUEST_INTERVAL_MS, resolve);
+          if (pendingSegments.length > 0) timer.start(POLL_DELAY_MS, resolve);
         });
-        pollTimer.cancel();
-        if (pendingSegmentCount === 0) continue;
+        if (pendingSegments.length === 0) continue;
       }
       const nextRequestTime = performance.now() + MIN_REQUEST_INTERVAL_MS;
-      if (!(await sendBatch())) return false;
+      if (!(await sendBatch())) break;
       await waitForDelay(nextRequestTime - performance.now());
     }
+    if (pendingSegments.length > 0 || queue.getUnsentMs() > 0) onAudioDropped(queue.getConfirmedMs());
     return false;
   }
 
-  const completion = runUploadLoop().finally(connectionTimer.cancel);
+  signal.addEventListener("abort", () => request?.abort());
+  const completion = runUploadLoop().finally(connection.stopMonitor);
 
   return {
     notifyUploader: () => resumeLoop(),
