@@ -1,7 +1,7 @@
 import { Router } from "express";
-import type { ProviderConfig } from "@/packages/contract";
 import { createAccountRouter } from "./account/routes";
 import { createAuthenticator } from "./auth/authenticate";
+import type { Provider } from "./auth/provider-token";
 import { createAuthRouter } from "./auth/routes";
 import type { ReceiptVerifier } from "./billing/receipt-verifier";
 import { createBillingRouter } from "./billing/routes";
@@ -17,7 +17,7 @@ import { createTranslationRouter } from "./translation/routes";
 import { createVoiceRouter } from "./voice/routes";
 
 export interface RouteDependencies {
-  provider: ProviderConfig;
+  provider: Provider;
   /** Null without a store binding: purchases then fail with `billing_unavailable`. */
   receiptVerifier: ReceiptVerifier | null;
 }

@@ -1,11 +1,11 @@
 import { networkInterfaces } from "node:os";
 import type { JWTPayload } from "jose";
 import { OAuth2Server } from "oauth2-mock-server";
+import type { Provider } from "@/apps/server/auth/provider-token";
 import type { Clock } from "@/apps/server/clock";
-import type { ProviderConfig } from "@/packages/contract";
 
 export interface LocalIssuer {
-  provider: ProviderConfig;
+  provider: Provider;
   /** Signs an ID token for `subject`; `claims` replace its standard claims. */
   createProviderToken(subject: string, claims?: JWTPayload): Promise<string>;
   close(): Promise<void>;
@@ -30,7 +30,8 @@ export async function startLocalIssuer(host: string, clock: Clock): Promise<Loca
   server.issuer.url = `http://${family === "IPv6" ? `[${address}]` : address}:${port}`;
 
   return {
-    provider: { issuer: server.issuer.url, clientId: CLIENT_ID },
+    // The port differs on every start, and a subject must keep its account across restarts.
+    provider: { issuer: server.issuer.url, issuerId: "local", clientId: CLIENT_ID },
     close: () => server.stop(),
 
     createProviderToken(subject, claims) {

@@ -52,7 +52,8 @@ describe("guest registration", () => {
 
 describe("sign-in", () => {
   it("publishes the provider without a token", async () => {
-    await server.anonymous.post("/auth/provider", {}).expect(200, server.issuer.provider);
+    const { issuer, clientId } = server.issuer.provider;
+    await server.anonymous.post("/auth/provider", {}).expect(200, { issuer, clientId });
   });
 
   it("maps one subject to one user, also under concurrent first sign-ins", async () => {

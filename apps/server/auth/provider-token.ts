@@ -4,6 +4,11 @@ import type { ProviderConfig } from "@/packages/contract";
 import type { Clock } from "../clock";
 import { ApiError } from "../http/api-error";
 
+export interface Provider extends ProviderConfig {
+  /** The name under which accounts store the issuer, for an issuer whose URL changes. Defaults to `issuer`. */
+  issuerId?: string;
+}
+
 export interface Identity {
   issuer: string;
   subject: string;
@@ -50,8 +55,8 @@ function createKeyResolver(issuer: string): JWTVerifyGetKey {
   };
 }
 
-export function createProviderTokenVerifier(provider: ProviderConfig, clock: Clock): VerifyProviderToken {
-  const { issuer, clientId } = provider;
+export function createProviderTokenVerifier(provider: Provider, clock: Clock): VerifyProviderToken {
+  const { issuer, clientId, issuerId = issuer } = provider;
   const resolveKey = createKeyResolver(issuer);
   return async (providerToken) => {
     try {
@@ -61,7 +66,7 @@ export function createProviderTokenVerifier(provider: ProviderConfig, clock: Clo
         currentDate: new Date(clock.now()),
         clockTolerance: CLOCK_TOLERANCE_SECONDS,
       });
-      return { issuer, subject: claimsSchema.parse(payload).sub };
+      return { issuer: issuerId, subject: claimsSchema.parse(payload).sub };
     } catch (cause) {
       if (cause instanceof ApiError) throw cause;
       throw new ApiError("invalid_provider_token", `providerToken is not a valid ID token of ${issuer}`, {

@@ -11,13 +11,13 @@ import type { Database } from "../database/connection";
 import type { QuotaService } from "../usage/quota";
 import { createAuthenticator, getBearerToken } from "./authenticate";
 import { requireUserId } from "./principal";
-import { createProviderTokenVerifier } from "./provider-token";
+import { createProviderTokenVerifier, type Provider } from "./provider-token";
 import type { TokenService } from "./tokens";
 
 interface AuthDependencies {
   database: Database;
   clock: Clock;
-  provider: ProviderConfig;
+  provider: Provider;
   tokenService: TokenService;
   quotaService: QuotaService;
   accountService: AccountService;

@@ -4,8 +4,8 @@ import { requireUserId } from "../auth/principal";
 import { ApiError } from "./api-error";
 
 const MAX_BODY_BYTES = 128 * 1_024;
-/** Holds the largest valid batch of lines, even with every character written as a `\uXXXX` escape. */
-const MAX_RECORD_BODY_BYTES = 16 * 1_024 * 1_024;
+/** Holds the largest batch of lines when every character takes 4 bytes. */
+const MAX_RECORD_BODY_BYTES = 8 * 1_024 * 1_024;
 
 function hasContent({ headers }: Request): boolean {
   return headers["transfer-encoding"] !== undefined || Number(headers["content-length"]) > 0;
