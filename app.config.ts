@@ -21,8 +21,12 @@ function validateApiUrl(): void {
 
 /** The plugin only uploads source maps, and fails a build that has no Sentry project. */
 function getSentryPlugins(): NonNullable<ExpoConfig["plugins"]> {
-  const { SENTRY_ORG: organization, SENTRY_PROJECT: project, SENTRY_URL: url } = process.env;
-  return project ? [["@sentry/react-native/expo", { organization, project, url }]] : [];
+  const options = {
+    organization: process.env.SENTRY_ORG,
+    project: process.env.SENTRY_PROJECT,
+    url: process.env.SENTRY_URL,
+  };
+  return options.project ? [["@sentry/react-native/expo", options]] : [];
 }
 
 validateApiUrl();
@@ -40,12 +44,19 @@ const config: ExpoConfig = {
       ios: { CFBundleDisplayName: "听懂 Tingdong", NSMicrophoneUsageDescription: MICROPHONE_TEXT.en },
       android: { app_name: "听懂 Tingdong" },
     },
-    zh: {
+    "zh-Hans": {
       ios: { CFBundleDisplayName: "听懂", NSMicrophoneUsageDescription: MICROPHONE_TEXT.zh },
       android: { app_name: "听懂" },
     },
   },
-  ios: { bundleIdentifier: BUNDLE_IDENTIFIER },
+  ios: {
+    bundleIdentifier: BUNDLE_IDENTIFIER,
+    infoPlist: {
+      CFBundleAllowMixedLocalizations: true,
+      // Plain http reaches only the local network, where a development build finds its server.
+      NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true },
+    },
+  },
   android: {
     package: BUNDLE_IDENTIFIER,
     allowBackup: false,
