@@ -28,8 +28,6 @@ export type Segment = z.infer<typeof segmentSchema>;
 export const sttResponseSchema = z.object({
   text: z.string(),
   segments: z.array(segmentSchema),
-  /** The first sample that this server process received. It changes when a restart has lost pending speech. */
-  firstSampleOffset: z.int().optional(),
   nextSampleOffset: z.int(),
   /** True from the start of speech, even before it has text, until the silence that ends its segment. */
   isSpeechActive: z.boolean(),

@@ -23,7 +23,7 @@ export class SpeechSession {
   private lastTask: Promise<unknown> = Promise.resolve();
 
   constructor(
-    private readonly firstSampleOffset: number,
+    firstSampleOffset: number,
     private readonly dependencies: SessionDependencies,
   ) {
     this.nextSampleOffset = firstSampleOffset;
@@ -46,7 +46,6 @@ export class SpeechSession {
     return {
       text: segments.flatMap(({ isFinal, text }) => (isFinal && text ? text : [])).join(" "),
       segments,
-      firstSampleOffset: this.firstSampleOffset,
       nextSampleOffset: this.nextSampleOffset,
       isSpeechActive: this.segmenter.isSpeechActive(),
     };

@@ -32,14 +32,13 @@ function compareLanguages(
   const afterProbe = segment.findResult(after);
   if (!afterProbe) return { type: "recognize", purpose: "probe", frames: after };
   if (afterProbe.text === "") return "inconclusive";
-  const beforeLanguage = segment
-    .listPrefixResults(before)
-    .map((result) => getConfidentLanguage(result, SAME_LANGUAGE_PROBABILITY))
-    .find(Boolean);
-  if (!beforeLanguage && !segment.findResult(before))
-    return { type: "recognize", purpose: "probe", frames: before };
-  if (beforeLanguage && beforeLanguage === getConfidentLanguage(afterProbe, SAME_LANGUAGE_PROBABILITY))
-    return "same";
+  const isConclusive = (result: Recognition): boolean =>
+    !!getConfidentLanguage(result, SAME_LANGUAGE_PROBABILITY);
+  const beforeProbe = segment.listPrefixResults(before).find(isConclusive) ?? segment.findResult(before);
+  if (!beforeProbe) return { type: "recognize", purpose: "probe", frames: before };
+  if (beforeProbe.language === afterProbe.language && (beforeProbe.isFinal || isConclusive(beforeProbe))) {
+    return isConclusive(afterProbe) ? "same" : "inconclusive";
+  }
 
   const languages = new Set<Language>();
   for (const frames of [before, after]) {
