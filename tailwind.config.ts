@@ -7,6 +7,8 @@ function createVariables(palette: Palette): Record<string, string> {
 }
 
 export default {
+  // The variables below follow the system. NativeWind's web runtime throws at start in its "media" mode.
+  darkMode: "class",
   content: { relative: true, files: ["./{app,dev,packages/components}/**/*.{ts,tsx}"] },
   // eslint-disable-next-line @typescript-eslint/no-require-imports -- the preset declares no module type
   presets: [require("nativewind/preset")],
