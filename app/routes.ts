@@ -3,7 +3,7 @@ import { useNavigation } from "@react-navigation/native";
 
 /** All screens share one tab navigator whose `goBack` follows the history of visits. */
 export type RouteParams = {
-  Live: undefined;
+  Live: { isSplit: boolean } | undefined;
   Records: undefined;
   Settings: undefined;
   SessionDetail: { sessionId: string };

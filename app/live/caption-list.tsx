@@ -41,7 +41,11 @@ const CaptionLine = memo(function CaptionLine({ id, language, splitLanguage }: R
     >
       {splitLanguage ? (
         <CaptionText
-          text={(caption.srcLang === splitLanguage ? caption.srcText : caption.dstText) || "…"}
+          text={
+            (caption.srcLang === splitLanguage || caption.state === "failed"
+              ? caption.srcText
+              : caption.dstText) || "…"
+          }
           size={size}
           scale={isLarge ? "large" : "medium"}
           isMuted={isPending}

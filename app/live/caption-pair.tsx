@@ -19,6 +19,8 @@ export function CaptionPair({ caption, size }: { caption: Caption; size: Caption
   const fontPoints = CAPTION_POINTS[size] * useWindowDimensions().fontScale;
   const isSideBySide = columnWidth >= fontPoints * MIN_TRANSLATION_EMS[caption.srcLang];
   const isHeard = caption.kind === "heard";
+  if (caption.state === "failed")
+    return <CaptionText text={caption.srcText} size={size} scale="medium" testID="caption-original" />;
   return (
     <View className={cx(isSideBySide ? "flex-row gap-3" : "gap-1")}>
       <View className={cx(isSideBySide && "flex-[2]")}>

@@ -24,7 +24,9 @@ export function Introduction(): ReactElement {
   const messages = useMessages(liveCatalogue);
   return (
     <ScreenBody>
-      <LanguagePicker />
+      <View className="w-52 self-center">
+        <LanguagePicker />
+      </View>
       <View testID="introduction" className="grow justify-center gap-3">
         <Text role="heading" aria-level={2} variant={null} className="text-2xl font-bold">
           {messages.introTitle}

@@ -10,6 +10,7 @@ import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { Icon, type IconName } from "@/packages/components/icon";
 import { useAuth } from "@/packages/hooks/use-auth";
+import { useIsLive } from "@/packages/hooks/use-live";
 import { useMessages } from "@/packages/hooks/use-messages";
 import { usePalette } from "@/packages/hooks/use-palette";
 import { commonCatalogue } from "@/packages/lib/i18n/common";
@@ -42,14 +43,19 @@ function createTabOptions(title: string, icon: IconName, testID: string): Bottom
 }
 
 function TabBar(props: BottomTabBarProps): ReactElement {
-  const { navigation, state } = props;
+  const { navigation, state, insets } = props;
+  const route = state.routes[state.index];
+  const isLive = useIsLive();
   const isExpired = useAuth().status === "expired";
   useEffect(() => {
     if (isExpired) navigation.navigate("SignIn");
   }, [isExpired, navigation]);
+  // A running split view needs the whole screen.
+  if (isLive && (route?.params as RouteParams["Live"])?.isSplit)
+    return <View className="bg-background" style={{ height: insets.bottom }} />;
   return (
     <View role="navigation">
-      {state.routes[state.index]?.name !== "Live" && <SessionBar />}
+      {route?.name !== "Live" && <SessionBar />}
       <BottomTabBar {...props} />
     </View>
   );

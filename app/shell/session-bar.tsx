@@ -25,7 +25,7 @@ export function SessionBar(): ReactElement | null {
         role="button"
         aria-label={messages.returnToLive}
         testID="session-bar-open"
-        onPress={() => navigation.navigate("Live")}
+        onPress={() => navigation.navigate("Live", undefined, { merge: true })}
         className="min-h-12 flex-1 flex-row items-center gap-2 active:opacity-70"
       >
         <Icon name={isPaused ? "mic-off" : "mic"} />

@@ -13,7 +13,7 @@ export function CaptionSizePicker(): ReactElement {
   return (
     <>
       <View className="min-h-20 items-center justify-center rounded-xl bg-background">
-        <CaptionText text="一天两次" size={size} scale="large" testID="caption-preview" />
+        <CaptionText text="饭后服用" size={size} scale="large" testID="caption-preview" />
       </View>
       <SegmentedControl
         label={messages.captionSize}

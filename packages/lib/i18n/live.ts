@@ -73,8 +73,8 @@ export const liveCatalogue = defineCatalogue({
     introTitle: "把手机放在两人中间",
     introHeard: "对方说英语，您看中文大字幕。",
     introSaid: "您说中文，对方看英文。",
-    introRelay: "想让手机直接说给对方听，就这样开头：",
-    introPrivacy: "声音只传到我们自己的服务器，识别后立即丢弃，只保存文字。",
+    introRelay: "想让手机替您说，就这样开头：",
+    introPrivacy: "声音传到我们的服务器，识别后即丢弃，只保存文字。",
     listening: "正在听，请说英语或中文",
     splitHint: "照常说话即可，手机会为双方翻译。",
 
