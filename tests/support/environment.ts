@@ -1,0 +1,10 @@
+import { tmpdir } from "node:os";
+import path from "node:path";
+
+// The defaults differ from those of `npm run dev`, so that both can run at once.
+export const { PORT: API_PORT = "3999", APP_PORT = "8999" } = process.env;
+export const API_URL = `http://127.0.0.1:${API_PORT}`;
+export const APP_URL = `http://127.0.0.1:${APP_PORT}`;
+
+/** Chromium reads this file each time a capture starts. */
+export const MICROPHONE_PATH = path.join(tmpdir(), `tingdong-microphone-${APP_PORT}.wav`);
