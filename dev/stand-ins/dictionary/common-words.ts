@@ -14,7 +14,7 @@ function parsePairs(table: string): [string, string][] {
 /** Model-labelled senses of function words and everyday words, which a dictionary's order gets wrong. */
 export const COMMON_WORDS: Lexicon = {
   en: parsePairs(`
-    a/an/the/to/of/do/does/did/been/being/um/uh=, am/is/are/was/were/be=是, have/has/had/there is/there are=有
+    a/an/the/to/of/do/does/did/been/being/um/uh=, am/is/are/was/were/be=是, have/has/had/there is/there are/is there/are there=有
     i/me=我, you=你, he/him=他, she=她, her=她, it=它, we/us=我们, they/them=他们
     my/mine=我的, your/yours=你的, his=他的, its=它的, our=我们的, their=他们的
     this=这个, that=那, these=这些, those=那些, here=这里, there=那里
@@ -33,8 +33,9 @@ export const COMMON_WORDS: Lexicon = {
     any=任何, some=一些, anything=任何事, something=某事, else/other=其他, all=所有, more=更多, much/many=多
     very=很, too/also=也, just/only=只, again=再, still=还, now=现在, next=下, last=上, first=第一, right=对
     once=一次, twice=两次, times=次, a day=每天, a week=一周, a month=每月, day=天, week=周, month=个月, year=年
-    a.m=上午, p.m/pm=下午, o'clock=点, morning=早上, night=晚上, mg=毫克, ml=毫升, dollar=美元, pound=磅
+    a.m=上午, p.m/pm=下午, o'clock=点, minute=分钟, morning=早上, evening/night=晚上, mg=毫克, ml=毫升, dollar=美元, pound=磅
     close=关门, pet=宠物, apartment/flat=公寓, cost=花费, half=半, past=过
+    result=结果, form=表格, meeting=会议, practice=练习, return=返回, amount=金额, bank=银行, teacher=老师
     good/great/nice/fine=好, see=看, know=知道, think=想, feel=感觉, tell=告诉, give=给, bring=带, call=打电话, help=帮助
     go=去, come=来, come back=回来, stop=停止, pay=支付, send=发送, work=工作, drive=开车, drink=喝, eat=吃, sign=签名
     appointment=预约, tablet/pill=药片, medicine/medication=药, food=食物, meal=餐, alcohol=酒, hurt=疼, pain=疼痛
@@ -50,7 +51,8 @@ export const COMMON_WORDS: Lexicon = {
     这/这个=this, 那/那个=that, 几=how many, 多少=how much, 多少钱=how much, 怎么=how, 什么时候=when, 请=please
     好=good, 好的/行=OK, 看=see, 说=say, 吃=eat, 来=come, 去=go, 带=bring, 付/交=pay, 修=repair, 坏=broken, 长=long
     点=o'clock, 天=day, 一天=one day, 次=times, 一次=once, 两次=twice, 月=month, 号=number, 片=tablet, 块=
-    半=half, 度=degrees, 打=hit, 幺=one, 涨=raise, 等=wait, 不同意=disagree
+    半=half, 度=degrees, 打=hit, 幺=one, 涨=raise, 等=wait, 不同意=disagree, 结果=result, 检查=test
+    下个=next, 上个=last, 下周=next week, 一张=a, 请问=excuse me
     药=medicine, 疼/痛=hurts, 发烧=fever, 房租=rent, 暖气=heating, 预约=appointment, 饭前=before meals, 饭后=after meals
   `),
 };
@@ -63,6 +65,6 @@ export const IRREGULAR_FORMS = new Map(
     sent=send, lost=lose, found=find, brought=bring, bought=buy, kept=keep, broke/broken=break, fell/fallen=fall
     wrote/written=write, spoke/spoken=speak, heard=hear, met=meet, ran=run, began/begun=begin, drove=drive
     forgot/forgotten=forget, understood=understand, taught=teach, children=child, feet=foot, teeth=tooth
-    men=man, women=woman
+    grew/grown=grow, became=become, men=man, women=woman
   `),
 );

@@ -76,7 +76,8 @@ export function buildLexicon(entries: DictionaryEntry[], frequencies: Map<string
       const wordCount = text.split(" ").length;
       chinese.addCandidate(word, text, (readingScore * weight) / Math.max(wordCount - 2, 1));
       // A rare word's paraphrase, such as "close at" for 报收, would capture ordinary text.
-      const isCommon = wordCount === 1 || wordScore * weight >= MIN_PHRASE_SCORE;
+      const isCommon =
+        wordCount === 1 || (wordScore * weight >= MIN_PHRASE_SCORE && !/^(?:the|my|your) /.test(text));
       if (isCommon && wordCount <= MAX_PHRASE_WORDS) english.addCandidate(text, word, wordScore * weight);
     }
   }

@@ -1,9 +1,11 @@
-import { IRREGULAR_FORMS } from "./common-words";
+import { COMMON_WORDS, IRREGULAR_FORMS } from "./common-words";
 import { MAX_PHRASE_WORDS } from "./lexicon";
 
 type PhraseTable = Map<string, string>;
 
-const ENGLISH_TOKEN = /[ap]\.m\b\.?|[$£€¥]?\d+(?:[.,:/-]\d+)*(?:%|st|nd|rd|th)?|\p{L}[\p{L}\d']*|\S/giu;
+const COMMON_ENGLISH_TABLE = new Map(COMMON_WORDS.en);
+
+const ENGLISH_TOKEN = /[ap]\.m\b\.?|[$£€¥]?\d+(?:[.,:/-]\d+)*(?:%|st|nd|rd|th)?|\p{L}[\p{L}\d']*|\.{3}|\S/giu;
 const CHINESE_RUN = /\p{Script=Han}+|[，。？！；：、]|[^\p{Script=Han}\s，。？！；：、]+/gu;
 const wordSegmenter = new Intl.Segmenter("zh", { granularity: "word" });
 
@@ -22,13 +24,13 @@ const CONTRACTIONS: [RegExp, string][] = [
   [/(?<=\d) ?am\b/gi, " a.m"],
 ];
 
-/** Regular inflections, as replacements that give a dictionary form. */
+/** Regular inflections, as replacements that give a dictionary form. "Noted" is no form of "not". */
 const INFLECTIONS: [RegExp, string][] = [
   [/s$/, ""],
   [/ie[sd]$/, "y"],
   [/(?:ed|ing)$/, "e"],
-  [/(?:es|ed|ing|ly|er|est)$/, ""],
-  [/(.)\1(?:ed|ing|er)$/, "$1"],
+  [/(?:(?<=[sxzo]|[cs]h)es|(?<!not)(?:ed|ing))$/, ""],
+  [/(.)\1(?:ed|ing)$/, "$1"],
 ];
 
 /** Replaces the longest phrase at each index. A token that starts no phrase, such as a number, is kept. */
@@ -57,10 +59,12 @@ function findEnglishPhrase(phrase: string, table: PhraseTable): string | undefin
     IRREGULAR_FORMS.get(lowerCasePhrase) ?? lowerCasePhrase,
     phrase,
     ...INFLECTIONS.map(([suffix, replacement]) => lowerCasePhrase.replace(suffix, replacement)).filter(
-      (form) => form.length > 2 || form === "go",
+      (form) => form.length > 2 || /^[dg]o$/.test(form),
     ),
   ];
-  return forms.map((form) => table.get(form)).find((translation) => translation !== undefined);
+  // Common words come first, so that "doing" is a form of "do" and not of "doe".
+  const form = forms.find((form) => COMMON_ENGLISH_TABLE.has(form)) ?? forms.find((form) => table.has(form));
+  return table.get(form ?? phrase);
 }
 
 export function translateEnglish(text: string, table: PhraseTable): string {

@@ -1,5 +1,6 @@
 import type { BirpcReturn } from "birpc";
 import { fork } from "node:child_process";
+import type { Readable } from "node:stream";
 import { ApiError } from "@/apps/server/http/api-error";
 import { createUnavailableError } from "../errors";
 import { connectRpc, type ParentFunctions, type WorkerFunctions } from "./protocol";
@@ -17,6 +18,8 @@ export interface WorkerProcess {
   rpc: BirpcReturn<WorkerFunctions, Partial<ParentFunctions>>;
   /** Resolves to the error that pending calls received. */
   exited: Promise<ApiError>;
+  /** Is discarded unless it is read. */
+  stderr: Readable;
   terminate(reason?: ApiError): Promise<void>;
 }
 
@@ -31,8 +34,7 @@ export function spawnWorker(
     execArgv,
     env: { ...DEFAULT_ENVIRONMENT, ...process.env },
     serialization: "advanced",
-    // Libraries write terminal escape codes to stdout, which holds the JSON log.
-    stdio: ["ignore", "ignore", "inherit", "ipc"],
+    stdio: ["ignore", "ignore", "pipe", "ipc"],
     signal,
     killSignal: "SIGKILL",
   });
@@ -51,6 +53,7 @@ export function spawnWorker(
   return {
     rpc,
     exited,
+    stderr: child.stderr!.setEncoding("utf8").resume(),
     async terminate(reason) {
       terminationReason = reason;
       child.kill("SIGKILL");

@@ -1,3 +1,4 @@
+import { stripVTControlCharacters } from "node:util";
 import pLimit from "p-limit";
 import pRetry from "p-retry";
 import { ApiError } from "@/apps/server/http/api-error";
@@ -32,6 +33,11 @@ class MonitoredWorker {
 
   constructor(private readonly options: SupervisorOptions) {
     this.process = spawnWorker(options, { reportHeartbeat: () => this.resetWatchdog() });
+    this.process.stderr.on("data", (text: string) => {
+      // From the first job on, a library's error output can quote user text.
+      const message = this.nextJobId === 0 && stripVTControlCharacters(text).trim();
+      if (message) options.logger.warn(message);
+    });
   }
 
   async loadEngine(kind: WorkerEngineKind, options: LoadOptions): Promise<void> {
