@@ -1,7 +1,6 @@
 import { defineConfig } from "@playwright/test";
 import path from "node:path";
-import which from "which";
-import { API_PORT, APP_PORT, APP_URL, MICROPHONE_PATH } from "./tests/support/environment";
+import { API_PORT, APP_PORT, APP_URL, LAUNCH_OPTIONS } from "./tests/support/environment";
 
 const outputDir = path.join(import.meta.dirname, "test-results", API_PORT);
 
@@ -20,7 +19,13 @@ export default defineConfig({
     url: `${APP_URL}/status`,
     timeout: 180_000,
     gracefulShutdown: { signal: "SIGINT", timeout: 10_000 },
-    env: { PORT: API_PORT, APP_PORT, DATA_DIRECTORY: path.join(outputDir, "data"), CI: "true" },
+    env: {
+      PORT: API_PORT,
+      APP_PORT,
+      DATA_DIRECTORY: path.join(outputDir, "data"),
+      USE_STAND_INS: "true",
+      CI: "true",
+    },
   },
   use: {
     baseURL: APP_URL,
@@ -29,12 +34,6 @@ export default defineConfig({
     permissions: ["microphone"],
     actionTimeout: 20_000,
     screenshot: "only-on-failure",
-    launchOptions: {
-      executablePath: which.sync(process.env.CHROMIUM_PATH ?? "chromium"),
-      args: [
-        "--use-fake-device-for-media-stream",
-        `--use-file-for-fake-audio-capture=${MICROPHONE_PATH}%noloop`,
-      ],
-    },
+    launchOptions: LAUNCH_OPTIONS,
   },
 });

@@ -1,6 +1,6 @@
 import AxeBuilder from "@axe-core/playwright";
 import { expect, type Locator, type Page } from "@playwright/test";
-import { writeMicrophoneFile, type AudioPart } from "./audio";
+import { composeAudio, writeMicrophoneFile, type AudioPart } from "./audio";
 
 /** Hidden screens stay mounted, so a test id alone can match more than one element. */
 export function getVisible(page: Page, testId: string | RegExp): Locator {
@@ -14,7 +14,7 @@ export async function openApp(page: Page): Promise<void> {
 
 /** Presses Start on the Live screen with `parts` as the microphone's input. */
 export async function startSpeaking(page: Page, parts: AudioPart[]): Promise<void> {
-  writeMicrophoneFile(parts);
+  writeMicrophoneFile(composeAudio(parts));
   await page.getByTestId("start").click();
   await expect(page.getByTestId("pause")).toBeVisible();
 }

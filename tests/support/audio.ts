@@ -19,8 +19,8 @@ export function composeAudio(parts: AudioPart[]): Int16Array {
   );
 }
 
-export function writeMicrophoneFile(parts: AudioPart[]): void {
+export function writeMicrophoneFile(samples: Int16Array): void {
   const wav = new wavefile.WaveFile();
-  wav.fromScratch(1, SAMPLE_RATE, "16", composeAudio(parts));
+  wav.fromScratch(1, SAMPLE_RATE, "16", samples);
   writeFileSync(MICROPHONE_PATH, wav.toBuffer());
 }
