@@ -20,7 +20,7 @@ export function QuotaBar({ isCompact }: { isCompact?: boolean }): ReactElement {
   const totalSeconds = MONTHLY_ALLOWANCE_SECONDS[account?.plan ?? "free"] + (account?.bonusSeconds ?? 0);
   const isLow = seconds !== undefined && seconds <= QUOTA_WARNING_SECONDS[0];
   return (
-    <View className="flex-row items-center gap-3">
+    <View className="shrink flex-row items-center gap-3">
       {!isCompact && (
         <View className="flex-1">
           <ProgressBar label={messages.quota} fraction={(seconds ?? 0) / totalSeconds} isWarning={isLow} />

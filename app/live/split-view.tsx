@@ -36,12 +36,12 @@ export function SplitView({ onStart, onToggleSplit }: LiveViewProps): ReactEleme
         className="bg-primary-tint"
         onPress={onToggleSplit}
       />
-      <PauseButton />
+      <QuotaBar isCompact />
     </>
   );
   return (
     <Screen testID="split-view">
-      <View testID="split-top" className="flex-1 rotate-180 pb-2">
+      <View testID="split-top" className="flex-1 pb-2" style={{ transform: [{ rotate: "180deg" }] }}>
         <CaptionList language="en" splitLanguage="en" emptyState={<SplitHint language="en" />} />
         <View className="px-2">
           {isLive ? <SessionNotice language="en" /> : <StoppedNotice language="en" />}
@@ -51,7 +51,7 @@ export function SplitView({ onStart, onToggleSplit }: LiveViewProps): ReactEleme
       <View testID="split-bottom" className="shrink grow basis-[88px] border-t-2 border-border">
         <CaptionList language={language} splitLanguage="zh" emptyState={<SplitHint language={language} />} />
         <View className="px-2">{isLive ? <SessionNotice language={language} /> : <IdleNotice />}</View>
-        <SessionControls isCompact onStart={onStart} leading={leading} trailing={<QuotaBar isCompact />} />
+        <SessionControls isCompact onStart={onStart} leading={leading} trailing={<PauseButton />} />
       </View>
     </Screen>
   );

@@ -52,7 +52,7 @@ export const liveCatalogue = defineCatalogue({
     droppedAudio: "Some words were missed here. Please repeat.",
     divider: "New conversation",
     translationFailed: "Not translated",
-    awaitingTap: "Not spoken yet. Tap the speaker.",
+    awaitingTap: "Not spoken yet",
   },
   zh: {
     start: "开始",
@@ -103,6 +103,6 @@ export const liveCatalogue = defineCatalogue({
     droppedAudio: "这里有话没听到，请再说一遍",
     divider: "新的对话",
     translationFailed: "翻译失败",
-    awaitingTap: "还没有朗读，请点喇叭",
+    awaitingTap: "未朗读，点喇叭",
   },
 });
