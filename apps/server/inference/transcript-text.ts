@@ -7,7 +7,7 @@ const convertTaiwanScript = Converter({ from: "tw", to: "cn" });
 /** Subtitles, which recognizers learn from, describe sounds as [MUSIC], (coughs), *sighs* or ♪. */
 const SOUND_ANNOTATION = /\[[^\]\d]*\]|\([^)\d]*\)|（[^）\d]*）|【[^】\d]*】|\*[^*\d]*\*|<\|[^|]*\|>|[♩-♯]/gu;
 const UNSUPPORTED_CHARACTER =
-  /(?![\p{Script=Latin}\p{Script=Han}µμ])\p{Letter}|[\p{Emoji_Presentation}\p{Cf}\p{Surrogate}\0\uFFFD]/gu;
+  /(?![\p{Script=Latin}\p{Script=Han}µμ])\p{Letter}|[\p{sc=Hira}\p{sc=Kana}\p{sc=Hang}\p{Emoji_Presentation}\p{Cf}\p{Surrogate}\0\uFFFD]/gu;
 /** A dialogue dash, ">>" or stray punctuation; the sign of -5 and the point of .5 are not. */
 const LEADING_PUNCTUATION = /^(?:[\s>,;:!?…，。、；：！？]|\.{2,}|[-–—.](?!\d))+/u;
 

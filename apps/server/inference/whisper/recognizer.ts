@@ -1,17 +1,64 @@
-import { type Language, SAMPLE_RATE, detectLanguage, getTargetLanguage } from "@/packages/contract";
-import { addSpeculation, getMeanLogProbability, searchBeams } from "./beam-search";
+import { SAMPLE_RATE, detectLanguage, getTargetLanguage } from "@/packages/contract";
+import { containsSpeech, hasLowConfidence } from "./confidence";
 import { normalizeGain } from "./gain";
-import { loadWhisperModel } from "./model";
-import { removeTrailingLoop } from "./repetition";
-import { TokenTree } from "./token-tree";
-import { loadVocabulary } from "./vocabulary";
-import type { JobContext, SpeechRecognizer } from "../engines";
+import { type WhisperModel, loadWhisperModel } from "./model";
+import { findTrailingLoop, removeTrailingLoop } from "./repetition";
+import type { Padding } from "./sparse-padding";
+import { type Transcription, transcribeAudio } from "./transcription";
+import { type Vocabulary, loadVocabulary } from "./vocabulary";
+import type { JobContext, Recognition, RecognitionRequest, SpeechRecognizer } from "../engines";
 import { cleanTranscript } from "../transcript-text";
 
 export interface WhisperOptions {
   finalModelDirectory: string;
+  /** Its model must have the vocabulary of the final model. */
   partialModelDirectory: string;
   threadCount: number;
+}
+
+const DEFAULT_PADDING: Padding = { denseFrameCount: 25, sparseFrameCount: 48 };
+const RETRY_PADDING: Padding = { denseFrameCount: 100, sparseFrameCount: 200 };
+
+// Above the fastest Mandarin and dictated digits, and below Whisper's 448 positions for 30 s.
+const BASE_TOKEN_LIMIT = 12;
+const MAX_TOKENS_PER_SECOND = 12;
+
+function toRecognition(transcription: Transcription, vocabulary: Vocabulary): Recognition {
+  const { tokenIds, isTruncated, controlLogProbabilities } = transcription;
+  const rawText = vocabulary.decodeTokens(isTruncated ? removeTrailingLoop(tokenIds) : tokenIds);
+  const text = containsSpeech(transcription, vocabulary) ? cleanTranscript(rawText) : "";
+  // A Mandarin accent can select the Chinese language token and still be written in English.
+  const language = /\p{Letter}/u.test(text) ? detectLanguage(text) : transcription.language;
+  const logOdds = controlLogProbabilities[language] - controlLogProbabilities[getTargetLanguage(language)];
+  return {
+    text,
+    language,
+    languageProbability: 1 / (1 + Math.exp(-logOdds)),
+    isLowConfidence: text !== "" && hasLowConfidence(transcription, vocabulary),
+  };
+}
+
+export async function recognizeSpeech(
+  model: WhisperModel,
+  vocabulary: Vocabulary,
+  { samples: rawSamples, isFinal, hypothesis }: RecognitionRequest,
+  job: JobContext,
+): Promise<Recognition> {
+  const samples = normalizeGain(rawSamples);
+  const tokenLimit = BASE_TOKEN_LIMIT + (MAX_TOKENS_PER_SECOND * samples.length) / SAMPLE_RATE;
+  const options = { vocabulary, hypothesis, shouldCompareLanguages: isFinal };
+  let transcription = await transcribeAudio(await model.encodeAudio(samples, DEFAULT_PADDING, job), {
+    ...options,
+    shouldTruncate: (tokenIds) => tokenIds.length >= tokenLimit || findTrailingLoop(tokenIds) !== undefined,
+  });
+  if (isFinal && transcription.isTruncated && containsSpeech(transcription, vocabulary)) {
+    // A spoken repetition ends by itself and a loop does not, so only the token limit stops the retry.
+    transcription = await transcribeAudio(await model.encodeAudio(samples, RETRY_PADDING, job), {
+      ...options,
+      shouldTruncate: (tokenIds) => tokenIds.length >= tokenLimit,
+    });
+  }
+  return toRecognition(transcription, vocabulary);
 }
 
 export async function loadWhisperRecognizer(options: WhisperOptions): Promise<SpeechRecognizer<JobContext>> {
@@ -19,38 +66,7 @@ export async function loadWhisperRecognizer(options: WhisperOptions): Promise<Sp
   const finalModel = await loadWhisperModel(options.finalModelDirectory, vocabulary, options.threadCount);
   const partialModel = await loadWhisperModel(options.partialModelDirectory, vocabulary, options.threadCount);
   return {
-    async recognize({ samples, isFinal, hypothesis }, job) {
-      const model = isFinal ? finalModel : partialModel;
-      const padding = { denseFrameCount: 25, sparseFrameCount: 48 };
-      const tree = new TokenTree(await model.encodeAudio(normalizeGain(samples), padding, job));
-      const start = tree.addPath(tree.root, [vocabulary.startTokenId]);
-      const prompts = {
-        en: tree.addPath(start, [vocabulary.languageTokenIds.en, ...vocabulary.taskTokenIds]),
-        zh: tree.addPath(start, [vocabulary.languageTokenIds.zh, ...vocabulary.taskTokenIds]),
-      };
-      const expectedLanguage = hypothesis?.language ?? "en";
-      const expectedIds = hypothesis?.text
-        ? vocabulary.encodeText(expectedLanguage === "en" ? ` ${hypothesis.text}` : hypothesis.text)
-        : [];
-      await tree.evaluateNodes([addSpeculation(tree, prompts[expectedLanguage], [], expectedIds)]);
-      const control = start.prediction!.controlLogProbabilities;
-      const spokenLanguage: Language = control.en >= control.zh ? "en" : "zh";
-      const sequence = await searchBeams(tree, prompts[spokenLanguage], {
-        vocabulary,
-        beamWidth: 1,
-        hypothesis: expectedIds,
-        shouldTruncate: (tokenIds) => tokenIds.length >= 10 + (12 * samples.length) / SAMPLE_RATE,
-      });
-      const tokenIds =
-        sequence.status === "complete" ? sequence.tokenIds : removeTrailingLoop(sequence.tokenIds);
-      const text = Math.exp(control.noSpeech) > 0.4 ? "" : cleanTranscript(vocabulary.decodeTokens(tokenIds));
-      const language = /\p{Letter}/u.test(text) ? detectLanguage(text) : spokenLanguage;
-      return {
-        text,
-        language,
-        languageProbability: 1 / (1 + Math.exp(control[getTargetLanguage(language)] - control[language])),
-        isLowConfidence: sequence.status === "truncated" || getMeanLogProbability(sequence) < -1,
-      };
-    },
+    recognize: (request, job) =>
+      recognizeSpeech(request.isFinal ? finalModel : partialModel, vocabulary, request, job),
   };
 }

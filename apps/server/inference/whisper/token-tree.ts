@@ -35,8 +35,8 @@ export interface TokenNode {
 const MASKED_SCORE = -1e9;
 
 /**
- * Memoizes the decoder over a trie of token sequences. A token attends to its ancestors only, so beams,
- * speculated tokens and both languages share one append-only cache and one pass over the weights.
+ * Memoizes the decoder over a trie of token sequences. A token attends to its ancestors only, so rejected
+ * speculations and both languages stay in one append-only cache, which is never truncated.
  */
 export class TokenTree {
   /** The empty sequence. */
@@ -55,9 +55,9 @@ export class TokenTree {
     }, start);
   }
 
-  /** Sets the prediction of `nodes` and their ancestors, in at most one decoder pass. */
-  async evaluateNodes(nodes: TokenNode[]): Promise<void> {
-    const batch = [...new Set(nodes.flatMap(getPath))].filter((node) => !node.prediction);
+  /** Sets the prediction of `end` and its ancestors, in at most one decoder pass. */
+  async evaluatePath(end: TokenNode): Promise<void> {
+    const batch = getPath(end).filter((node) => !node.prediction);
     if (batch.length === 0) return;
     for (const node of batch) node.cacheIndex = this.cacheLength++;
 

@@ -6,7 +6,6 @@ import { readModelJson } from "./model-config";
 const generationConfigSchema = z.object({
   decoder_start_token_id: z.int(),
   eos_token_id: z.int(),
-  prev_sot_token_id: z.int(),
   no_timestamps_token_id: z.int(),
   task_to_id: z.object({ transcribe: z.int() }),
   lang_to_id: z.object({ "<|en|>": z.int(), "<|zh|>": z.int() }),
@@ -20,7 +19,6 @@ const NUMBER_SEPARATORS = new Set([":", "/"]);
 export interface Vocabulary {
   startTokenId: number;
   endTokenId: number;
-  previousTextTokenId: number;
   noSpeechTokenId: number;
   languageTokenIds: Record<Language, number>;
   /** Follow the language token and select transcription without timestamps. */
@@ -44,7 +42,6 @@ export async function loadVocabulary(modelDirectory: string): Promise<Vocabulary
   return {
     startTokenId: config.decoder_start_token_id,
     endTokenId: config.eos_token_id,
-    previousTextTokenId: config.prev_sot_token_id,
     noSpeechTokenId: config.no_timestamps_token_id - 1,
     languageTokenIds: { en: config.lang_to_id["<|en|>"], zh: config.lang_to_id["<|zh|>"] },
     taskTokenIds: [config.task_to_id.transcribe, config.no_timestamps_token_id],
