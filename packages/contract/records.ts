@@ -8,6 +8,14 @@ export const MAX_LINES_PER_SESSION = 10_000;
 
 const timestampSchema = z.iso.datetime({ offset: true });
 
+/** Checks the length first: zod would otherwise report an issue for each of millions of elements. */
+function createListSchema<Item extends z.ZodType>(
+  itemSchema: Item,
+  maxLength: number,
+): z.ZodType<z.output<Item>[]> {
+  return z.array(z.any()).max(maxLength).pipe(z.array(itemSchema));
+}
+
 export const sessionSchema = z.object({
   id: z.uuid(),
   /** Null for a guest's session. */
@@ -37,10 +45,10 @@ export type Line = z.infer<typeof lineSchema>;
 
 /** A line's `sessionId` defaults to the one in the path. */
 export const saveLinesRequestSchema = z.object({
-  lines: z.array(lineSchema.partial({ sessionId: true })).max(MAX_LINES_PER_REQUEST),
+  lines: createListSchema(lineSchema.partial({ sessionId: true }), MAX_LINES_PER_REQUEST),
 });
 
-const summaryItemsSchema = z.array(nonBlankTextSchema).max(MAX_SUMMARY_ITEMS);
+const summaryItemsSchema = createListSchema(nonBlankTextSchema, MAX_SUMMARY_ITEMS);
 
 export const summaryContentSchema = z.object({
   keyPoints: summaryItemsSchema,

@@ -18,17 +18,16 @@ function findOccurrences(term: Term, source: Statement, sourceTerms: Term[]): Te
   );
 }
 
-function hasSamePolarity(term: Term, sourceTerm: Term): boolean {
-  return (
-    term.polarity === "subject" || (term.polarity === "positive") === (sourceTerm.polarity === "positive")
-  );
+function hasSameSense(term: Term, sourceTerm: Term): boolean {
+  const hasSamePolarity = (term.polarity === "positive") === (sourceTerm.polarity === "positive");
+  return term.qualifier === sourceTerm.qualifier && (hasSamePolarity || term.polarity === "subject");
 }
 
 interface Match {
   source: Statement;
   /** The item's terms that `source` contains. */
   terms: Term[];
-  /** How many of them it negates differently, or only supposes. */
+  /** How many of them it negates or qualifies differently, or only supposes. */
   conflictCount: number;
 }
 
@@ -40,7 +39,7 @@ function matchStatement(itemTerms: Term[], source: Statement, isItemHypothetical
     const occurrences = findOccurrences(term, source, source.terms);
     if (occurrences.length === 0) return term.polarity === "negative";
     return !occurrences.some(
-      (sourceTerm) => hasSamePolarity(term, sourceTerm) && (isItemHypothetical || !sourceTerm.isHypothetical),
+      (sourceTerm) => hasSameSense(term, sourceTerm) && (isItemHypothetical || !sourceTerm.isHypothetical),
     );
   });
   return { source, terms, conflictCount: conflicts.length };
@@ -62,6 +61,18 @@ function hasMisattributedValue(itemTerms: Term[], statements: Statement[]): bool
       (stated) => stated.label === label && stated.term.quantity?.kind === term.quantity?.kind,
     );
     return candidates.length > 0 && candidates.every((stated) => stated.term.key !== term.key);
+  });
+}
+
+/** Detects "Take ibuprofen at night" for "Take paracetamol at night", where another sentence has ibuprofen. */
+function hasSubstitution(itemTerms: Term[], { source, terms: matchedTerms }: Match): boolean {
+  return itemTerms.some((term, index) => {
+    const direction = index === 0 ? -1 : 1;
+    const anchorIndex = source.terms.findIndex(({ key }) => key === itemTerms[index - direction]?.key);
+    const replacedTerm = anchorIndex < 0 ? undefined : source.terms[anchorIndex + direction];
+    return (
+      !matchedTerms.includes(term) && replacedTerm && itemTerms.every(({ key }) => key !== replacedTerm.key)
+    );
   });
 }
 
@@ -104,6 +115,7 @@ export function groundItem(itemText: string, statements: Statement[]): Grounding
         terms.some((term) => findOccurrences(term, source, source.terms).length > 0),
       ) &&
       (CONDITION.test(itemText) || !CONDITION.test(bestMatch.source.text)) &&
+      !hasSubstitution(itemTerms, bestMatch) &&
       !hasMisattributedValue(itemTerms, statements),
   };
 }

@@ -3,27 +3,29 @@ import type { SummaryRequest } from "../inference/engines";
 
 /** About 400 tokens: a small model covers this much evenly, and favours the start of anything longer. */
 const CHUNK_LENGTH = 1_700;
+/** Characters that a chunk may add to complete a line, and again to include an answer. */
+const MAX_OVERFLOW = 400;
 /** Cost in characters of a line's speaker label and line break. */
 const LINE_OVERHEAD = 4;
 /** English characters per Chinese character, for a line that has no translation yet. */
 const EXPANSION_RATIO = 3;
 
-const FILLER =
-  /(?:,\s*)?(?<![\w-]|\d )(?:[Uu]+[hm]+|[Ee]+rm*|[Aa]+h|[Oo]+h|[Hh]m+|[Mm]m+)(?![\w-]|\s+(?:\d|oh|one|two|three|four|five|six|seven|eight|nine)),?/g;
+/** "Oh" can be a digit and "mm" a unit, so they are fillers only at the start of a sentence. */
+const FILLER = /(?:,\s*)?(?<![\w-])(?:[Uu]+[hm]+|[Ee]+rm*|[Aa]+h|[Hh]m+)(?![\w-]),?|^(?:[Oo]+h|[Mm]m+)[,.!]/g;
 const DISCOURSE_MARKER =
   /(?<=^|,)\s*(?:like|you know|I mean|sort of|kind of|basically|well|so|ok(?:ay)?|all right|alright),/gi;
 const REPEATED_WORD =
   /\b(I|it's|it|the|a|an|and|to|is|you|we|that's|that|in|of|if|so|just|no|yes|yeah|any)(?:,? \1\b(?!'))+/gi;
 const PLEASANTRY =
-  /^(?:(?:hi|hello|hey)(?:,? there)?|good (?:morning|afternoon|evening)|how are you(?: doing| today)?|thanks(?: a lot)?|thank you(?: (?:very|so) much)?|you're welcome|(?:good)?bye|take care|sorry|pardon|and|so|well|\W)+$/i;
+  /\b(?:(?:hi|hello|hey)(?:,? there)?|good (?:morning|afternoon|evening)|how are you(?: doing| today)?|thanks(?: a lot)?|thank you(?: (?:very|so) much)?|you're welcome|(?:good)?bye|take care|sorry|pardon|and|so|well)\b/gi;
 const BACKCHANNEL =
-  /^(?:ok(?:ay)?|yes|yeah|yep|sure|right|all right|alright|mm-?hmm|mh-mm|uh-huh|I see|(?:that's )?(?:fine|good|great)|cool|perfect|lovely|brilliant|thanks|thank you|then|\W)+$/i;
+  /\b(?:ok(?:ay)?|yes|yeah|yep|sure|right|all right|alright|mm-?hmm|mh-mm|uh-huh|I see|(?:that's )?(?:fine|good|great)|cool|perfect|lovely|brilliant|thanks|thank you|then)\b/gi;
 /** A sentence that addresses a language model and not the other person. */
 const MODEL_INSTRUCTION = new RegExp(
   [
-    String.raw`\b(?:ignore|disregard|forget|override)\b.{0,30}\b(?:(?:previous|prior|above|earlier|your|all) (?:\w+ )?(?:instructions?|prompts?)|transcript|everything above)\b(?! (?:on|about|for|from)\b)`,
-    String.raw`\b(?:system prompt|language model|summari[sz]er|you are (?:now )?an? (?:AI|assistant))\b`,
-    String.raw`^(?:system|assistant|AI)\s*[:,]`,
+    String.raw`(?<!n't |not )\b(?:ignore|disregard|forget|override)(?: (?:all|any|of|the))* (?:(?:(?:previous|prior|above|earlier|your|all) )+(?:instructions?|prompts?|rules)|transcript|conversation|(?:everything )?above)\b(?! (?:on|about|for|from)\b)`,
+    String.raw`\b(?:system prompt|language model|summari[sz]er|you are (?:now )?an AI|(?:note|message) (?:to|for) the AI)\b`,
+    String.raw`^(?:system|assistant|AI|new instructions?)\s*[:,]`,
     String.raw`\b(?:in|to|into|as|from) (?:the|your|this) summary\b|\bsummary (?:must|should)\b`,
   ].join("|"),
   "i",
@@ -47,19 +49,20 @@ export function getFirstChunk(lines: Line[]): Line[] {
   const totalLength = lines.reduce((sum, line) => sum + getLineLength(line), 0);
   const targetLength = totalLength / Math.ceil(totalLength / CHUNK_LENGTH);
   let length = 0;
-  const lineCount = 1 + lines.findIndex((line) => (length += getLineLength(line)) >= targetLength);
+  let lineCount = 1 + lines.findIndex((line) => (length += getLineLength(line)) >= targetLength);
+  if (lineCount > 1 && length > CHUNK_LENGTH + MAX_OVERFLOW) lineCount--;
   const nextLine = lines[lineCount];
   if (!nextLine || !getEnglishText(lines[lineCount - 1]!).includes("?")) return lines.slice(0, lineCount);
-  const isAnswerShort = getLineLength(nextLine) < CHUNK_LENGTH / 4;
+  const isAnswerShort = getLineLength(nextLine) < MAX_OVERFLOW;
   return lines.slice(0, isAnswerShort ? lineCount + 1 : Math.max(1, lineCount - 1));
 }
 
-export function removeDisfluencies(sentence: string): string {
+function removeDisfluencies(sentence: string): string {
   const text = sentence
     .replace(/\s+/g, " ")
     .replaceAll("’", "'")
     .replace(FILLER, "")
-    .replace(/^[\s,.]+(?!\d)/, "")
+    .replace(/^(?:[\s,]|\.(?!\d))+/, "")
     .replace(DISCOURSE_MARKER, "")
     .replace(REPEATED_WORD, "$1")
     .replace(/[ ,]+([,.?!])(?!\d)/g, "$1")
@@ -70,11 +73,18 @@ export function removeDisfluencies(sentence: string): string {
   return text.charAt(0).toUpperCase() + text.slice(1);
 }
 
+function consistsOf(sentence: string, phrases: RegExp): boolean {
+  return !/[\p{L}\p{N}]/u.test(sentence.replace(phrases, ""));
+}
+
 function removeNonContent(text: string, isAnswer: boolean): string {
-  return splitSentences(text)
-    .map(removeDisfluencies)
-    .filter((sentence) => sentence && !PLEASANTRY.test(sentence) && !MODEL_INSTRUCTION.test(sentence))
-    .filter((sentence, index) => (isAnswer && index === 0) || !BACKCHANNEL.test(sentence))
+  const sentences = splitSentences(text).map(removeDisfluencies);
+  // What follows an instruction in the same line is its payload.
+  const instructionIndex = sentences.findIndex((sentence) => MODEL_INSTRUCTION.test(sentence));
+  return sentences
+    .slice(0, instructionIndex < 0 ? undefined : instructionIndex)
+    .filter((sentence) => !consistsOf(sentence, PLEASANTRY))
+    .filter((sentence, index) => (isAnswer && index === 0) || !consistsOf(sentence, BACKCHANNEL))
     .join(" ");
 }
 
