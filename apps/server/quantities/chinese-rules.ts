@@ -10,16 +10,19 @@ import {
   parseChineseRange,
 } from "./chinese-numerals";
 import { CHINESE_HOUR_RULE, CHINESE_TIME_RULES, hasDayPeriod } from "./chinese-time-rules";
-import { DIGIT_NUMBER, formatNumber, parseDigits } from "./digits";
+import {
+  CURRENCY,
+  ELIDED_UNIT_RULES,
+  HALF_RULES,
+  PERIOD,
+  QUANTITY_END,
+  UNIT_WORDING_RULES,
+} from "./chinese-unit-rules";
+import { formatNumber } from "./digits";
 import { applyRules, createRule, type MatchContext } from "./rewrite-rule";
 import { getLeadingUnitKind } from "./units";
 
-const DIGIT = String.raw`[零〇一二两三四五六七八九\d]`;
 const DIGIT_GROUP = "[零〇幺一二三四五六七八九]{3,}";
-const PERIOD = "(?:天|日|晚|周|年|个?(?:月|星期|礼拜|小时|学期))";
-const CURRENCY = "(?:块钱?|元|美元|美金|刀|英镑|镑|欧元|欧|加元|澳元)";
-/** Holds where a digit ends an elided form (三块五) instead of starting the next quantity (三块五个). */
-const QUANTITY_END = String.raw`(?![\d.:]\d|\d|${NUMERAL}|${CLASSIFIER}|${PERIOD}|[次片粒斤点号]|分钟|公[斤里])`;
 
 /** 周一三五 and 周一到五 name each weekday in full. */
 const WEEKDAY_LIST_RULE = createRule(
@@ -36,9 +39,12 @@ const WEEKDAY_LIST_RULE = createRule(
 /** 一 means "per" in 一千五一个月 and 一天两次. */
 const RATE_RULES = [
   createRule(
-    String.raw`(?<=(?:[百千万\d]|(?:\d|${NUMERAL})${CURRENCY})${NONZERO_DIGIT}?)一(?=${PERIOD}|${CLASSIFIER}|[次斤磅]|公斤)`,
+    String.raw`(?<=(?:[百千万\d]|(?:\d|${NUMERAL})${CURRENCY})${NONZERO_DIGIT}?|十[二三四五六七八九])一(?=${PERIOD}|${CLASSIFIER}|次|(?<!百一)(?:[斤磅]|公斤))`,
     "每",
   ),
+  // 一千二百五十一个月 is a monthly rent, since nobody counts 1,251 months.
+  createRule("(?<=[百千].{1,2}十|[五六七八九]十)一(?=个月|周(?![岁年])|个?(?:星期|礼拜|学期))", "每"),
+  createRule(`(?<!${NUMERAL}|[年在到从])一(?=月${NONZERO_DIGIT}[百千万])`, "每"),
   createRule(
     String.raw`(?<![第每这那上下前后有\d]|${NUMERAL})一(?=(?:${PERIOD}|次)[要吃喝服用打]{0,3}(?:[\d.到至半]|${NUMERAL})+(?:[次片粒颗滴]|毫[克升]))`,
     "每",
@@ -47,7 +53,7 @@ const RATE_RULES = [
 
 const DECIMAL_RULES = [
   createRule(
-    String.raw`(${NUMBER})点([零〇一二三四五六七八九]+(?![十百千刻点])|\d+(?![\d点:]))`,
+    String.raw`(?<!第)(${NUMBER})点([零〇一二三四五六七八九]+(?![十百千刻点])|\d+(?![\d点:]))`,
     ([, whole, decimals], context) => {
       // 早上八点一次 is a time and a count.
       const isHour =
@@ -80,11 +86,13 @@ function formatDiscount(share: string): string {
 
 const PROPORTION_RULES = [
   createRule("百分之?百", "100%"),
-  createRule(`百分之(${NUMBER})(?:([到至])(?:百分之)?(${NUMBER}))?`, ([, low, separator, high]) =>
-    [low, high]
-      .filter(Boolean)
-      .map((number) => `${formatChineseNumber(number)}%`)
-      .join(separator),
+  createRule(
+    `百分之(${NUMBER})(?:([到至])(?:百分之)?(${NUMBER}))?(?!几|${NUMERAL})`,
+    ([, low, separator, high]) =>
+      [low, high]
+        .filter(Boolean)
+        .map((number) => `${formatChineseNumber(number)}%`)
+        .join(separator),
   ),
   createRule(`(${NUMBER}|[千万])分之(${NUMBER})`, ([, denominatorText, numeratorText], { after }) => {
     const [numerator, denominator] = [parseChineseNumber(numeratorText), parseChineseNumber(denominatorText)];
@@ -102,44 +110,11 @@ const PROPORTION_RULES = [
   ),
 ];
 
-const HALF_RULES = [
-  createRule(`(${NUMBER})个半(?=月|小时|钟头|星期|礼拜)`, ([, whole]) => `${formatChineseNumber(whole)}.5个`),
-  createRule(
-    `(${NUMBER})(年|天|周|岁|小时|分钟?|片|粒|勺|杯|斤|公斤|米|度|块|倍)半(?![个天年夜月价片粒]|小时)`,
-    ([, whole, unit]) => `${formatChineseNumber(whole)}.5${unit === "分" ? "分钟" : unit}`,
-  ),
-  createRule("(?<![大多])半个?(?:小时|钟头)", "30分钟"),
-  createRule("(?<![上下前后大])半年", "6个月"),
-  createRule("([一三])刻钟", ([, count]) => `${parseChineseNumber(count) * 15}分钟`),
-  createRule("(?<![大一])半(?=[片粒颗斤磅升勺]|公[斤里]|毫[克升]|[茶汤]匙|英[里寸])", "0.5"),
-];
-
-const ELIDED_UNIT_RULES = [
-  createRule(
-    `(${NUMBER})(度|米)(${DIGIT}{1,2})${QUANTITY_END}`,
-    ([, whole, unit, decimals]) => `${formatChineseNumber(whole)}.${parseChineseDigits(decimals)}${unit}`,
-  ),
-  createRule(
-    `(${NUMBER})(${CURRENCY})零?(${NUMBER}|(?<=零)${DIGIT})(?:美分|便士|分(?![钟期]))`,
-    ([, whole, currency, cents]) =>
-      `${formatChineseNumber(whole)}.${formatChineseNumber(cents).padStart(2, "0")}${currency}`,
-  ),
-  createRule(
-    `(${NUMBER})(${CURRENCY})(${DIGIT})(?:[毛角](?:(${DIGIT})(?:分|${QUANTITY_END}))?钱?|十?(${DIGIT})?${QUANTITY_END})`,
-    ([, whole, currency, tenths, namedHundredths, hundredths]) =>
-      `${formatChineseNumber(whole)}.${parseChineseDigits(tenths + (namedHundredths || hundredths || "0"))}${currency}`,
-  ),
-  createRule(
-    `(?<!${NUMERAL}|\\d)(${DIGIT})(?:毛(${DIGIT})?(?![病巾衣])分?钱?|角钱)`,
-    ([, tenths, hundredths]) => `0.${parseChineseDigits(tenths + (hundredths || "0"))}块`,
-  ),
-];
-
 /** Numbers up to ten stay numerals unless they measure something. 一 is also the indefinite article. */
 function isMeasured(numeral: string, { before, after }: MatchContext): boolean {
   if (before.endsWith("第")) return false;
   const afterRange = after.replace(new RegExp(String.raw`^[到至或、](?:[\d.]|${NUMERAL})+`), "");
-  if (/^[月号点]/.test(afterRange) && !after.startsWith("点")) return true;
+  if (/^[月号点斤岁]/.test(afterRange) && !after.startsWith("点")) return true;
   if (before.endsWith("月") && after.startsWith("日")) return true;
   const kind = getLeadingUnitKind(afterRange, "zh");
   if (numeral !== "一" || afterRange !== after) return kind !== undefined;
@@ -153,6 +128,9 @@ function isMeasured(numeral: string, { before, after }: MatchContext): boolean {
 }
 
 const CARDINAL_RULES = [
+  // A repeated magnitude starts another number: the blood pressure 一百四十九十.
+  createRule(`(${NONZERO_DIGIT}([十百千万])${NONZERO_DIGIT}??)(?=${NONZERO_DIGIT}\\2)`, "$1，"),
+  createRule("([俩仨])(?=月|小时|钟头|星期|礼拜)", ([count]) => (count === "俩" ? "2个" : "3个")),
   // 三到五万 is 30,000 to 50,000.
   createRule(`(${NUMBER})([到至或-])(${NUMBER})`, ([, low, separator, high]) => {
     const [, head, magnitude] = /^(.+?)([百千]?[万亿]|[百千])$/.exec(high) ?? [];
@@ -169,18 +147,7 @@ const CARDINAL_RULES = [
       (values.length > 1 && new RegExp(`^(?:点|${CLASSIFIER})`).test(context.after));
     return isQuantity ? formatChineseNumber(number) : undefined;
   }),
-  // Models translate 斤 (500 g) as kilograms or pounds.
-  createRule(String.raw`(?<![\d.,])${DIGIT_NUMBER}(?:[-到至]${DIGIT_NUMBER})?多?斤`, ([weight]) =>
-    weight
-      .replace(new RegExp(DIGIT_NUMBER, "g"), (digits) => formatNumber(parseDigits(digits) / 2))
-      .replace("斤", "公斤"),
-  ),
 ];
-
-const BIRTH_WEIGHT_RULE = createRule(
-  `(${NUMBER})斤(${DIGIT})两`,
-  ([, whole, tenths]) => `${formatChineseNumber(whole)}.${parseChineseDigits(tenths)}斤`,
-);
 
 const CHINESE_RULES = [
   ...RATE_RULES,
@@ -190,9 +157,9 @@ const CHINESE_RULES = [
   ...DIGIT_STRING_RULES,
   ...PROPORTION_RULES,
   ...HALF_RULES,
-  BIRTH_WEIGHT_RULE,
   ...ELIDED_UNIT_RULES,
   ...CARDINAL_RULES,
+  ...UNIT_WORDING_RULES,
 ];
 
 export function normalizeChineseQuantities(text: string): string {

@@ -30,6 +30,9 @@ function isOneOClock(context: MatchContext): boolean {
 }
 
 export const CHINESE_TIME_RULES = [
+  createRule(String.raw`(1[0-2]|[1-9])\.([0-5]\d)(?![\d点])`, ([, hour, minute], context) =>
+    hasDayPeriod(context) && !getLeadingUnitKind(context.after, "zh") ? `${hour}:${minute}` : undefined,
+  ),
   createRule(`差(${ANY_MINUTE}分钟?|[一1]刻)到?(${HOUR_NUMBER})点钟?`, ([, minutes, hour]) =>
     formatTimeBefore(hour, minutes),
   ),
@@ -37,7 +40,7 @@ export const CHINESE_TIME_RULES = [
     formatTimeBefore(hour, minutes),
   ),
   createRule(
-    String.raw`(${HOUR})(?:点|时(?=.{1,3}分))(?:(半|[一三13]刻|过?${ANY_MINUTE}分)钟?|(${TWO_DIGIT_MINUTE})(?!\d|${NUMERAL}|${CLASSIFIER}))`,
+    String.raw`(${HOUR})(?:点|时(?=.{1,3}分))(?:(半|[一三13]刻|过?${ANY_MINUTE}分)钟?|(${TWO_DIGIT_MINUTE})(?![\d点]|${NUMERAL}|${CLASSIFIER}))`,
     ([match, hour, markedMinutes, bareMinutes], context) => {
       const hasUnit = bareMinutes
         ? getLeadingUnitKind(context.after, "zh") !== undefined
@@ -50,7 +53,7 @@ export const CHINESE_TIME_RULES = [
 ];
 
 /** Runs after decimals are rewritten, when a remaining 点 follows a whole hour. */
-export const CHINESE_HOUR_RULE = createRule(`(${HOUR})点(?![五]折)`, ([, hourText], context) => {
+export const CHINESE_HOUR_RULE = createRule(`(${HOUR})点`, ([, hourText], context) => {
   const hour = parseChineseNumber(hourText);
   if (hourText === "一" && !isOneOClock(context)) return undefined;
   return hour > 12 && !context.after.startsWith("钟") ? formatTime(hour, 0) : `${hour}点`;

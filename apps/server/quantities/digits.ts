@@ -1,5 +1,5 @@
-/** A number in digits, with optional thousands separators and decimals. */
-export const DIGIT_NUMBER = String.raw`(?:\d{1,3}(?:,\d{3})+(?!\d)|\d+)(?:\.\d+)?`;
+/** A number in digits, with optional thousands separators and decimals, that a double holds exactly. */
+export const DIGIT_NUMBER = String.raw`(?<!\d)(?:\d{1,3}(?:,\d{3}){1,4}|\d{1,13})(?!\d)(?:\.\d+)?`;
 
 /** Seven or more digits, possibly in groups: a phone, account or reference number. */
 export const DIGIT_STRING = String.raw`(?<![\d,.:])\d(?:(?:[ -]|\) ?| \()?\d){6,}(?![\d:]|[,.]\d)`;

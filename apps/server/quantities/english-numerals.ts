@@ -28,22 +28,27 @@ export const DIGIT_WORD = String.raw`(?:${ONES}|(?:zero|nought|oh|o)\b(?!'))`;
 /** 10 to 99. */
 export const TWO_DIGIT_WORDS = String.raw`(?:(?:${TENS_WORDS.join("|")})(?:[ -]${ONES})?|${TEEN_WORDS.join("|")})\b`;
 export const BELOW_HUNDRED = `(?:${TWO_DIGIT_WORDS}|${ONES})`;
-export const SCALE = String.raw`(?:hundred|${[...SCALE_VALUES.keys()].join("|")})\b`;
+export const SCALE = String.raw`(?:hundred|${[...SCALE_VALUES.keys()].join("|")})\b(?!(?<=grand) (?:child|kid|son|daughter|parent|slam))`;
 /** 1st to 31st. */
 export const ORDINAL = String.raw`(?:(?:(?:twenty|thirty)[ -])?(?:${ORDINAL_WORDS.join("|")})|thirtieth)\b`;
 
-// The lookaheads keep "two hundred and three hundred" apart.
-const HUNDREDS = String.raw`(?:(?:${BELOW_HUNDRED}|a)[ -]hundred\b(?:(?: and)? ${BELOW_HUNDRED}(?! hundred))?|${BELOW_HUNDRED})`;
-const THOUSANDS = String.raw`(?:(?:${HUNDREDS}|a)[ -]thousand\b(?:(?: and)? ${HUNDREDS}(?![ -]thousand| hundred|[ -]${ONES}))?|${HUNDREDS})`;
-/** A whole number in words. */
-export const CARDINAL = String.raw`(?:(?:${HUNDREDS}|a) (?:m|b|tr)illion\b(?:(?: and)? ${THOUSANDS}(?! ${SCALE}))?|${THOUSANDS}|zero\b|nought\b)`;
+const NEXT_GROUP = "[a-z-]+(?:(?<=ty) [a-z]+)?";
+/** Continues a number after a scale word. The lookaheads keep "two hundred and three hundred" apart. */
+const GROUP_SEPARATOR = [
+  `(?<=hundred)(?: and)? (?!${NEXT_GROUP} hundred)`,
+  `(?<=thousand|illion) and (?!${NEXT_GROUP} ${SCALE})`,
+  `(?<=thousand)(?:,(?= [a-z]+ hundred))? (?!${NEXT_GROUP} thousand)`,
+  `(?<=illion) (?!${NEXT_GROUP} [a-z]+illion)|(?<=billion) (?=${NEXT_GROUP} million)`,
+].join("|");
+/** A whole number in words. One loop over its groups compiles far faster than nested alternatives. */
+export const CARDINAL = String.raw`(?:${BELOW_HUNDRED}|a(?= (?!grand)${SCALE})|zero\b|nought\b)(?:[ -]${SCALE}(?:(?:${GROUP_SEPARATOR})${BELOW_HUNDRED})?){0,7}`;
 export const NUMBER = `(?:${CARDINAL}|${DIGIT_NUMBER})`;
 
 /** Takes a match of `NUMBER` or `ORDINAL`, optionally followed by scale words. */
 export function parseEnglishNumber(text: string): number {
   let total = 0;
   let group = 0;
-  for (const word of text.toLowerCase().split(/[ -]/)) {
+  for (const word of text.toLowerCase().split(/,? |-/)) {
     const scale = SCALE_VALUES.get(word);
     if (scale) [total, group] = [total + group * scale, 0];
     else if (word === "hundred") group *= 100;

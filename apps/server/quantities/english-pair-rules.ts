@@ -20,11 +20,12 @@ const SCHEDULE_CUE =
 const LABEL_CUE =
   /\b(?:room|flat|apartment|unit|suite|number|bus|route|page|extension|gate|flight|over|weighs?) $/i;
 const READING_CUE =
-  /\b(?:pressure|sugar|glucose|cholesterol|pulse|heart rate|weigh\w*|fever|temperature|scored?)\b/i;
+  /\b(?:pressure|sugar|glucose|cholesterol|pulse|heart rate|weigh\w*|fever|temperature|scored?|levels?|a1c|rate)\b/i;
 export const YEAR_CUE = new RegExp(
   String.raw`(?:\b(?:in|since|of|year|born|until|${ENGLISH_MONTHS.join("|")})|\d(?:st|nd|rd|th)),? $`,
   "i",
 );
+const UNIT_PRICE_SUFFIX = /^ (?:each(?! (?:day|morning|evening|night|week))|an?|per)\b(?!\.m)/i;
 const WHOLE_NUMBER = new RegExp(`^${BELOW_HUNDRED}$`, "i");
 
 export function hasMoneyCue({ before, after }: MatchContext): boolean {
@@ -43,17 +44,24 @@ function formatPair(first: number, second: number, context: MatchContext): strin
     return joinParts("");
   if (isValidTime && hasTimeCue(context)) return joinParts(":");
   if (LARGE_AMOUNT_CUE.test(sentence) || READING_CUE.test(sentence)) return joinParts("");
-  if (PRICE_CUE.test(sentence) || second === 99 || /^ each\b/i.test(after)) return joinParts(".");
-  if (getLeadingUnitKind(after, "en") !== "currency" && hasMeasureUnit(context) && /^ \w+s\b/.test(after)) {
-    return joinParts("");
-  }
-  if (first === 19 || first === 20) return joinParts("");
+  if (PRICE_CUE.test(sentence) || second === 99 || UNIT_PRICE_SUFFIX.test(after)) return joinParts(".");
+  if ((first === 19 && second > 30) || (first === 20 && second < 30)) return joinParts("");
   if (isValidTime && (second % 15 === 0 || SCHEDULE_CUE.test(sentence))) return joinParts(":");
   return joinParts(second < 10 ? "" : " ");
 }
 
+/** Before a unit, "ten fifteen minutes" is a range and "take one twenty minutes later" two quantities. */
+function formatSpokenPair(first: number, second: number, context: MatchContext): string | undefined {
+  const kind = getLeadingUnitKind(context.after, "en");
+  if (!kind || kind === "dayPeriod") return formatPair(first, second, context);
+  if (!/^ (?:\w+s|percent)\b/i.test(context.after)) return undefined;
+  if (first % 5 === 0 && second % 5 === 0 && second > first && second <= 2 * first)
+    return `${first}-${second}`;
+  return ["duration", "dose", "count"].includes(kind) ? undefined : formatPair(first, second, context);
+}
+
 /** Two numbers side by side that are not part of a longer digit string. */
-const DIGIT_PAIR = String.raw`(?<![\w.,:/-]|\d )([1-9]\d?) (\d\d)(?!\w|[.,:/ -]\d)`;
+const DIGIT_PAIR = String.raw`(?<![\w.,:/-]|\d |(?:${ENGLISH_MONTHS.join("|")}) )([1-9]\d?) (\d\d)(?!\w|[.,:/ -]\d)`;
 
 export const ENGLISH_PAIR_RULES = [
   createRule(
@@ -61,7 +69,7 @@ export const ENGLISH_PAIR_RULES = [
     ([match, first, second], context) =>
       WHOLE_NUMBER.test(match) || /^(?:fifty.fifty|twenty.four.seven)$/i.test(match)
         ? undefined
-        : formatPair(parseEnglishNumber(first), parseEnglishNumber(second), context),
+        : formatSpokenPair(parseEnglishNumber(first), parseEnglishNumber(second), context),
   ),
   createRule(DIGIT_PAIR, ([, first, second], context) =>
     hasMeasureUnit(context) ? undefined : formatPair(Number(first), Number(second), context),
@@ -70,7 +78,10 @@ export const ENGLISH_PAIR_RULES = [
   createRule(String.raw`(?<![\d.,])(1?\d|2[0-3])\.([0-5][05])(?!\d|\.\d)`, ([, hour, minute], context) => {
     const sentence = context.before + context.after;
     const isAmount =
-      hasMeasureUnit(context) || hasMoneyCue(context) || READING_CUE.test(sentence) || hour === "0";
+      hasMeasureUnit(context) ||
+      hasMoneyCue(context) ||
+      READING_CUE.test(sentence) ||
+      UNIT_PRICE_SUFFIX.test(context.after);
     const isTime =
       hasDayPeriod(context) || (!isAmount && (hasTimeCue(context) || SCHEDULE_CUE.test(sentence)));
     return isTime && hour !== "0" ? formatTime(Number(hour), Number(minute)) : undefined;

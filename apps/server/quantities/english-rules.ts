@@ -29,7 +29,9 @@ const DECIMAL_RULES = [
   createRule(
     String.raw`\b(?:(${NUMBER}|oh) )?point ((?:${TWO_DIGIT_WORDS}|\d+\b)|${DIGIT_WORD}(?: ${DIGIT_WORD}(?! times))*)`,
     ([, whole, decimals], context) => {
-      if (!whole && (!hasMeasureUnit(context) || /\b(?:this|that|some|the|which) $/i.test(context.before)))
+      const isNoun = /\b(?:this|that|some|any|the|which|my|your|good) $/i.test(context.before);
+      if (!whole && (isNoun || !hasMeasureUnit(context))) return undefined;
+      if (/^one$/i.test(whole) && /\bat $/i.test(context.before) && /^ \w+ ago\b|^ of\b/.test(context.after))
         return undefined;
       const isCompound = new RegExp(`^${TWO_DIGIT_WORDS}`, "i").test(decimals);
       return `${parseEnglishNumber(whole)}.${isCompound ? parseEnglishNumber(decimals) : parseEnglishDigits(decimals)}`;
@@ -109,6 +111,10 @@ const CARDINAL_RULES = [
         ? `${low} ${scale}${separator}${high} ${scale}`
         : undefined,
   ),
+  createRule(
+    String.raw`(?<!(?:${BELOW_HUNDRED}|\d|\ba|few|several|couple|of)[ -])\bhundred(?= and ${BELOW_HUNDRED})`,
+    "a hundred",
+  ),
   createRule(String.raw`\b(?:a |one )?fortnight\b`, "2 weeks"),
   createRule(String.raw`\bfortnightly\b`, "every 2 weeks"),
   createRule(String.raw`\b(every) (?:other|second) (day|week|month)\b`, "$1 2 $2s"),
@@ -130,11 +136,16 @@ const CARDINAL_RULES = [
 
 const COMPOUND_UNIT_RULES = [
   createRule(
-    String.raw`\b(\d[\d,]*) (dollar|buck|pound|quid|euro)s?(?: and (\d\d?) (?:cents?|pence)| (\d\d?)(?: cents?| pence|p)?)\b(?![.,:]\d)`,
+    String.raw`\b(\d[\d,]*|a) (dollar|buck|pound|quid|euro)s?(?: and (\d\d?) (?:cents?|pence)| (\d\d?)(?: cents?| pence|p)?)\b(?![.,:]\d)`,
     ([, whole, currency, namedCents, bareCents], context) =>
       hasMeasureUnit(context) || WEIGHT_CUE.test(context.before)
         ? undefined
-        : `${CURRENCY_SYMBOLS[currency[0]!.toLowerCase()]}${whole}.${(namedCents || bareCents).padStart(2, "0")}`,
+        : `${CURRENCY_SYMBOLS[currency[0]!.toLowerCase()]}${formatNumber(parseEnglishNumber(whole))}.${(namedCents || bareCents).padStart(2, "0")}`,
+  ),
+  createRule(String.raw`(?<![\d.,])(${DIGIT_NUMBER}) mils?\b`, ([, amount], context) =>
+    hasMoneyCue(context) || /[$£€]$/.test(context.before)
+      ? formatNumber(parseEnglishNumber(`${amount} million`))
+      : `${amount} ml`,
   ),
   createRule(String.raw`\b(${DIGIT_NUMBER}) quid\b`, "£$1"),
   createRule(String.raw`\b(${DIGIT_NUMBER}) bucks\b`, "$$$1"),

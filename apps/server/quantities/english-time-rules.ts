@@ -44,6 +44,7 @@ function parseMinutes(text: string): number {
 }
 
 export const ENGLISH_TIME_RULES = [
+  createRule(String.raw`(?<=(?:\d|${BELOW_HUNDRED}|o'clock) )([ap])\.? m\b\.?`, "$1.m."),
   createRule(
     String.raw`\b((?:a )?quarter|half|(?:${BELOW_HUNDRED}|(?<![\d.,:])\d\d?)(?: minutes?)?)[ -](past|after|to|till|before)[ -](${HOUR})(?: o'clock)?`,
     ([, minuteText, relation, hourText], context) => {
@@ -52,6 +53,10 @@ export const ENGLISH_TIME_RULES = [
       return formatTime(hour, /past|after/i.test(relation) ? minutes : -minutes);
     },
   ),
+  createRule(String.raw`\b(?:a )?quarter (to|past) (noon|midnight)\b`, ([, relation, hour]) => {
+    const isBefore = relation.toLowerCase() === "to";
+    return `${formatTime(12, isBefore ? -15 : 15)} ${isBefore === /noon/i.test(hour) ? "a.m." : "p.m."}`;
+  }),
   // British "half five" is 5:30.
   createRule(String.raw`(?<!\b(?:a|in|first|second) )\bhalf (${HOUR})`, ([, hour], context) =>
     hasMeasureUnit(context) ? undefined : formatTime(parseEnglishNumber(hour), 30),

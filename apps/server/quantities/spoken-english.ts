@@ -53,7 +53,7 @@ function pluralize(amount: string, unit: string): string {
 
 /** Commas make the voice pause between groups of three or four digits. */
 function spellDigits(text: string): string {
-  const groups = text.match(/\d{1,5}(?!\d)|\d{3}/g) ?? [];
+  const groups = text.match(/(?<!\d)\d{5}(?!\d)|\d{1,4}(?!\d)|\d{3}/g) ?? [];
   return groups.map((group) => [...group].map((digit) => DIGIT_NAMES[Number(digit)]).join(" ")).join(", ");
 }
 

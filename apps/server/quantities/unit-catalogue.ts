@@ -136,7 +136,7 @@ export const UNIT_CATALOGUE: Record<UnitKind, UnitDefinition[]> = {
     { en: ["# hour(s)", "hours?|hrs?"], zh: ["#小时", "个?多?(?:小时|钟头)"], scale: ["second", 3_600] },
     {
       en: ["# day(s)", "(?:(?:business|working) )?days?"],
-      zh: ["#天", "天|个?工作日"],
+      zh: ["#天", "天|日(?=内)|个?(?:工作|营业)日"],
       scale: ["second", 86_400],
     },
     {

@@ -18,6 +18,7 @@ export interface Span {
 }
 
 const NO_MATCH = "(?!)";
+const RANGE_TAIL = /^(?: to | or | and |, |[-到至或、])\d+(?:\.\d+)?/;
 
 function compilePatterns(suffix = NO_MATCH, prefix = NO_MATCH): UnitPatterns {
   // A Latin unit ends at a word boundary; a Han one may touch a Latin word.
@@ -64,6 +65,10 @@ function matchUnits(
 export function readUnits(text: string, span: Span, language: Language): { units: Unit[]; unitSpan: Span } {
   const prefix = matchUnits(text, span.start, language, "prefix");
   const suffix = matchUnits(text, span.end, language, "suffix");
+  const rangeTail = RANGE_TAIL.exec(text.slice(span.end))?.[0];
+  const rangeUnits = rangeTail ? matchUnits(text, span.end + rangeTail.length, language, "suffix").units : [];
+  // In "2 to 3 days" both numbers are days, as they are in 2天到3天.
+  if (rangeUnits[0]?.kind === "duration") return { units: rangeUnits, unitSpan: span };
   const [prefixKind, suffixKind] = [prefix.units[0]?.kind, suffix.units[0]?.kind];
   // 早上2片 is a dose and not a time of day.
   if (!prefixKind || (prefixKind === "dayPeriod" && suffixKind && suffixKind !== prefixKind)) {

@@ -107,6 +107,8 @@ const ENGLISH_PATTERNS: ValuePattern[] = [
     /(?<!\b(?:first|second|other) )\bhalf\b(?![ -](?:term|time|way))/gi,
     () => ({ value: "0.5", alternatives: ["50"] }),
   ],
+  allowValues(/\bcouple (?:of )?hundred\b/gi, "200"),
+  allowValues(/\bcouple (?:of )?thousand\b/gi, "2000"),
   allowValues(/\b(?:an?(?!\.m)|one|once|first|single|each|every|per|another|daily|weekly|monthly)\b/gi, "1"),
   allowValues(
     /\b(?:second|both|couple|pair|doubled?|either|neither|twins?|few|again|next|each other)\b/gi,

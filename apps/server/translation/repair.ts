@@ -76,8 +76,9 @@ function canReplaceUnit(
   target: AnalyzedText,
 ): boolean {
   const [expectedKind, actualKind] = [expected.units[0]?.kind, actual.units[0]?.kind];
+  const isImplied = actualKind && actual.unitSpan === actual.valueSpan;
   // A unit that the source has elsewhere may have been swapped, which takes a new translation.
-  if (mentionsAnyUnit(source, actual.units) || expected.units.length > 1) return false;
+  if (isImplied || mentionsAnyUnit(source, actual.units) || expected.units.length > 1) return false;
   if (expectedKind && actualKind) return expectedKind === actualKind;
   if (actualKind) return actual.units.every((unit) => DETACHABLE_KINDS.includes(unit.kind));
   return (

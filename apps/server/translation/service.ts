@@ -2,7 +2,7 @@ import { LRUCache } from "lru-cache";
 import { ApiError } from "../http/api-error";
 import type { Engines, Translator } from "../inference/engines";
 import type { SessionGate } from "../sessions/session-gate";
-import { translatePassage } from "./pipeline";
+import { translatePassage, warmUpPipeline } from "./pipeline";
 import { createCachingTranslator } from "./sentence-cache";
 import type { TranslationService } from "./types";
 
@@ -32,6 +32,7 @@ export function createTranslationService({
     ttlAutopurge: true,
   });
   sessionGate.onSessionEnd((sessionId) => sessions.set(sessionId, "ended"));
+  void warmUpPipeline();
 
   /** Outside a live session the state lasts for one request, so no text is retained. */
   function getSessionState(sessionId: string | undefined): SessionState {

@@ -2,6 +2,7 @@ import type { Language } from "@/packages/contract";
 import { toSimplified } from "../inference/transcript-text";
 
 const ENGLISH_FILLER = /(?<![\w-])(?:[Uu]h+|[Uu]m+|[Ee]rm),? (?=\w)/g;
+const REPEATED_CHINESE_FILLER = /(那个|这个|就是|然后)(?:，?\1)+/g;
 const OUTPUT_LABEL = /^(?:translation|english|chinese|翻译(?:结果)?|译文|中文|英[文语])[:：] ?/i;
 
 function applyEnglishPunctuation(text: string): string {
@@ -37,14 +38,25 @@ export function cleanText(rawText: string, language: Language): string {
     .replace(/\p{Cf}/gu, "")
     .replace(/(?<=\p{Script=Han})[^\S\n]*\n\s*(?=\p{Script=Han})/gu, "，")
     .replace(/\s+/g, " ");
-  if (language === "en") return applyEnglishPunctuation(text).replace(ENGLISH_FILLER, "").trim();
+  if (language === "en") return applyEnglishPunctuation(text).trim();
   if (!/\p{Script=Han}/u.test(text)) return text.trim();
   return applyFullWidthPunctuation(text).trim();
 }
 
+/** Hesitations cost model time, and a stammered 那个那个 can start a repetition loop. */
+export function removeHesitations(sentence: string): string {
+  return sentence.replace(ENGLISH_FILLER, "").replace(REPEATED_CHINESE_FILLER, "$1");
+}
+
 /** Also removes the label and the quotation marks that chat models put around a translation. */
 export function cleanModelOutput(output: string, sourceText: string, language: Language): string {
-  const text = /[:：]/.test(sourceText) ? output.trim() : output.trim().replace(OUTPUT_LABEL, "");
+  const text = output
+    .trim()
+    .replace(OUTPUT_LABEL, (label) => (/[:：]/.test(sourceText) ? label : ""))
+    // Models sometimes write 6.5 as "6. 5".
+    .replace(/(\d+[.,:]) (\d+)/g, (match, head: string, tail: string) =>
+      sourceText.includes(head + tail) ? head + tail : match,
+    );
   return cleanText(/["“「]/.test(sourceText) ? text : text.replace(/^["“]([^"“”]*)["”]$/, "$1"), language);
 }
 

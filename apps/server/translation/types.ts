@@ -1,5 +1,8 @@
-import type { TranslateRequest, TranslateResponse } from "@/packages/contract";
+import type { Language, TranslateRequest, TranslateResponse } from "@/packages/contract";
 import type { JobOptions } from "../inference/engines";
+
+/** Resolves to the model's raw translation of `text`. */
+export type ModelCall = (text: string, srcLang: Language) => Promise<string>;
 
 /** Translation with quantity normalisation, verification and the per-session sentence cache. */
 export interface TranslationService {

@@ -51,8 +51,14 @@ export const checkQuestion: Check = (source, target) => {
 /** The translation is neither a fragment nor runaway output. */
 export const checkLength: Check = (source, target) => {
   const [sourceLength, targetLength] = [measureLength(source.text), measureLength(target.text)];
+  // Speakers repeat words, and a translation need not.
+  const distinctWords = [...new Set(source.text.toLowerCase().split(/[ ,，]+/))].join(" ");
   const hasLoop = REPETITION_LOOP.test(target.text) && !/(\D{1,20}?)\1{2}/i.test(source.text);
-  return !hasLoop && targetLength <= 2 * sourceLength + 4 && targetLength >= 0.5 * sourceLength - 1.5;
+  return (
+    !hasLoop &&
+    targetLength <= 2 * sourceLength + 4 &&
+    targetLength >= 0.45 * measureLength(distinctWords) - 0.8
+  );
 };
 
 export const checkCommentary: Check = (source, target) =>

@@ -2,11 +2,12 @@ import type { AnalyzedText } from "./analyzed-text";
 import { checkCodes } from "./codes";
 import { checkCommentary, checkLength, checkQuestion, checkScript } from "./form";
 import { checkNegation } from "./negation";
-import { checkAmbiguity, checkUnits, checkValues } from "./quantities";
+import { checkAmbiguity, checkOrder, checkUnits, checkValues } from "./quantities";
 import { checkTerms } from "./terms";
 
 const CHECKS = {
   values: checkValues,
+  order: checkOrder,
   units: checkUnits,
   ambiguity: checkAmbiguity,
   terms: checkTerms,

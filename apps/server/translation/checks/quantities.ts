@@ -1,12 +1,18 @@
-import { roundValue } from "@/apps/server/quantities/digits";
+import { DIGIT_NUMBER, parseDigits, roundValue } from "@/apps/server/quantities/digits";
 import { hasAmbiguousPair } from "@/apps/server/quantities/english-pair-rules";
 import type { UnitKind } from "@/apps/server/quantities/unit-catalogue";
-import { mentionsUnit, type Unit } from "@/apps/server/quantities/units";
+import { mentionsUnit, readUnits, type Unit } from "@/apps/server/quantities/units";
 import type { Quantity } from "@/apps/server/quantities/values";
 import type { AnalyzedText, Check } from "./analyzed-text";
 
-/** Units that a translation may neither drop nor add. Others are often implied: "I'm 40" is 我40岁. */
+/** Units that a translation may neither drop nor add. Others are often implied: "take 2" is 吃2片. */
 const MANDATORY_KINDS: UnitKind[] = ["currency", "dayPeriod", "mass", "volume", "length", "percentage"];
+
+const CURRENCY_NAME = /\b(?:dollars?|euros?|yuan|RMB)\b|美元|英镑|欧元|人民币/g;
+const ORDERED_PAIR = new RegExp(
+  String.raw`(?<![\d/])(\d+)/(\d+)(?![\d/])|(?:from |从)\D{0,4}(${DIGIT_NUMBER})\D{1,16}(${DIGIT_NUMBER})`,
+  "gi",
+);
 
 export function sharesUnit(left: Quantity, right: Quantity): boolean {
   return left.units.some((unit) => right.units.includes(unit));
@@ -27,9 +33,15 @@ function isSameMeasure(left: Quantity, right: Quantity): boolean {
   return measure !== undefined && measure === convertToBaseUnit(right);
 }
 
+/** A duration never loses its unit in translation, except an age or a year: "I'm 40" is 我40岁. */
+function canOmitUnit({ units: [unit] }: Quantity): boolean {
+  return unit?.kind !== "duration" || unit.en[0].includes("year");
+}
+
 function isEquivalent(stated: Quantity, other: Quantity): boolean {
   const hasCompatibleUnit =
-    stated.units.length === 0 || other.units.length === 0 || sharesUnit(stated, other);
+    sharesUnit(stated, other) ||
+    ([stated, other].some(({ units }) => units.length === 0) && [stated, other].every(canOmitUnit));
   return (hasCompatibleUnit && sharesValue(stated, other)) || isSameMeasure(stated, other);
 }
 
@@ -45,6 +57,19 @@ export function mentionsAnyUnit({ text, language, quantities }: AnalyzedText, un
   return units.some(
     (unit) =>
       mentionsUnit(text, unit, language) || quantities.some((quantity) => quantity.units.includes(unit)),
+  );
+}
+
+function findOrderedPairs(text: string): string[] {
+  return [...text.matchAll(ORDERED_PAIR)].map((match) =>
+    match.slice(1).filter(Boolean).map(parseDigits).join(" "),
+  );
+}
+
+/** Catches a currency that stands without an amount, as in "How many yuan?". */
+function inventsCurrency(source: AnalyzedText, { text, language }: AnalyzedText): boolean {
+  return [...text.matchAll(CURRENCY_NAME)].some(
+    ({ index }) => !mentionsAnyUnit(source, readUnits(text, { start: index, end: index }, language).units),
   );
 }
 
@@ -67,7 +92,16 @@ export const checkValues: Check = (source, target) =>
   findUnmatchedQuantities(source, target).length === 0 &&
   findUnmatchedQuantities(target, source).length === 0;
 
+/** Both values of "from 40 to 20" and of 140/90 survive a swap, so their order is compared. */
+export const checkOrder: Check = (source, target) => {
+  const [sourcePairs, targetPairs] = [findOrderedPairs(source.text), findOrderedPairs(target.text)];
+  return sourcePairs.every(
+    (pair) => targetPairs.includes(pair) || !targetPairs.includes(pair.split(" ").reverse().join(" ")),
+  );
+};
+
 /** No currency, a.m. or p.m., or unit of measurement is lost or invented. English has no word for 块. */
 export const checkUnits: Check = (source, target) =>
   keepsUnits(source, target, (unit) => unit[target.language][0] === "#") &&
-  keepsUnits(target, source, () => false);
+  keepsUnits(target, source, () => false) &&
+  !inventsCurrency(source, target);

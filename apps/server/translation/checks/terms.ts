@@ -22,7 +22,7 @@ function createTerm(statement: Wording, paraphrase: Wording = statement): Term {
 }
 
 function createRateTerm(period: Wording, paraphrase: Wording): Term {
-  const english = String.raw`(?:per|every|each|(?:\d|once|twice|times|\d [a-z]+s) an?) ${period[0]}`;
+  const english = String.raw`(?:per|every|each|(?:\d|once|twice|times|\d [a-z]+s) an?) ${period[0]}|(?:once|twice|times) ${period[0].replace(/y$/, "i")}ly`;
   return createTerm(
     [english, `每个?(?:${period[1]})`],
     [`${period[0]}s?|${paraphrase[0]}`, `${period[1]}|${paraphrase[1]}`],
@@ -32,6 +32,8 @@ function createRateTerm(period: Wording, paraphrase: Wording): Term {
 const MEAL = "(?:(?:a|the|your|each|every|you|I) )?(?:meals?|food|eat(?:ing)?|breakfast|lunch|dinner)";
 const WEEKDAY = "(?:mon|tues|wednes|thurs|fri|satur|sun)days?";
 const PERIOD = `(?:week(?:end)?|month|year|${WEEKDAY})`;
+/** A counted period is a quantity, which may be converted: 2 weeks are 14天. */
+const UNCOUNTED = String.raw`(?<!\d[ -])`;
 const CHINESE_PERIOD = "一?个?(?:周|星期|礼拜|月)";
 
 const TOMORROW = createTerm(["(?<!day after )tomorrow", "明[天日早晚]"]);
@@ -58,8 +60,12 @@ const REQUIRED_TERMS = [
   createRateTerm(["week", "周|星期|礼拜"], [`weekly|weekends?|${WEEKDAY}`, "7天"]),
   createRateTerm(["month", "月"], ["monthly", "30天"]),
   createRateTerm(["year", "年"], ["yearly|annual(?:ly)?|annum", "12个月"]),
-  createTerm([`before ${MEAL}`, "[饭餐]之?前"], ["before|prior|pre", "前"]),
-  createTerm([`after ${MEAL}`, "[饭餐]之?后"], ["after|post|postprandial", "后|完"]),
+  createTerm([`before ${MEAL}`, "[饭餐]之?前"], ["before|prior|pre", "[饭餐食吃].{0,3}前"]),
+  createTerm([`after ${MEAL}`, "[饭餐]之?后"], ["after|post|postprandial", "[饭餐食吃].{0,3}后|吃[完过了]"]),
+  createTerm(
+    [String.raw`every \d+`, String.raw`每隔?\d+(?=小时|天|周|个)`],
+    ["every|each|per|once|apart", "每|隔|[一1]次"],
+  ),
   createTerm(["empty stomach", "空腹"], ["fast(?:ing)?", "空着?肚|空胃"]),
   createTerm(
     ["(?:%|percent) off", String.raw`优惠\d`],
@@ -83,18 +89,18 @@ const EXCLUSIVE_TERMS = [
     ),
   ],
   [
-    createTerm(["minutes?", "分钟"], ["mins?|hour", "分|一[下会]"]),
-    createTerm(["hours?|hourly", "小时"], ["minutes", "钟|时"]),
+    createTerm([`${UNCOUNTED}minutes?`, "[每一几]分钟"], ["minutes?|mins?|hour", "分|一[下会]"]),
+    createTerm([`${UNCOUNTED}hours?|hourly`, "[每一几]个?小时"], ["hours?|minutes", "钟|时"]),
     createTerm(
-      ["days?|daily", String.raw`[每一两几半\d]天`],
+      [`${UNCOUNTED}days?|daily`, "[每一两几半]天"],
       ["[a-z]*(?:day|night|morning|noon|evening)s?", "[天日]"],
     ),
     createTerm(
-      ["weeks?|weekly", String.raw`[每一两几这本上下\d]个?(?:周|星期|礼拜)`],
-      [`weekends?|${WEEKDAY}`, "周|星期|礼拜"],
+      [`${UNCOUNTED}weeks?|weekly`, "[每一几这本上下]个?(?:周|星期|礼拜)"],
+      [`week(?:end)?s?|${WEEKDAY}`, "周|星期|礼拜"],
     ),
-    createTerm(["months?|monthly", "[每个本]月"], ["quarterly", "月"]),
-    createTerm(["years?|yearly", "[每一两几]年"], ["annual(?:ly)?|grade", "[年岁]"]),
+    createTerm([`${UNCOUNTED}months?|monthly`, "[每一几半这本上下]个?月"], ["months?|quarterly", "月"]),
+    createTerm([`${UNCOUNTED}years?|yearly`, "[每一几]年"], ["years?|annual(?:ly)?|grade", "[年岁]"]),
   ],
   [
     createTerm(
