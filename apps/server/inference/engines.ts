@@ -26,6 +26,8 @@ export interface JobContext {
    * and throws if this job was aborted.
    */
   checkpoint(): Promise<void>;
+  /** True when a more urgent job is likely to arrive, so that short steps matter more than throughput. */
+  expectsPreemption?(): boolean;
 }
 
 export const VAD_FRAME_SAMPLES = 512;

@@ -10,8 +10,6 @@ import {
 } from "node-llama-cpp";
 import { predictTokens } from "./token-prediction";
 
-const MAX_PREDICTED_TOKENS = 3;
-
 /** Chooses the output tokens of one request. */
 interface Decoder {
   /** Evaluates `inputTokens` in one batch, and returns at least one token that follows `outputTokens`. */
@@ -35,7 +33,7 @@ export function createTextDecoder(guessTokens: Token[]): Decoder {
       // A recurrent state, such as Qwen3.5's, cannot be rolled back after a refuted prediction.
       const predictedTokens = sequence.needsCheckpoints
         ? []
-        : predictTokens(outputTokens, guessTokens).slice(0, MAX_PREDICTED_TOKENS);
+        : predictTokens(outputTokens, guessTokens, inputTokens.length);
       const lastInputIndex = inputTokens.length - 1;
       const results = await sequence.controlledEvaluate(
         [...inputTokens, ...predictedTokens].map((token, index): ControlledEvaluateInputItem =>

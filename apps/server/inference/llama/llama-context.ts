@@ -9,8 +9,11 @@ import {
 } from "../language-model";
 import { renderChatTemplate } from "./chat-template";
 import { createJsonDecoder, createTextDecoder } from "./decoders";
+import { TOKEN_GROUP_SIZE } from "./token-prediction";
 
-const BATCH_SIZE = 8;
+/** Long batches cost less per token, and short ones reach the next checkpoint sooner. */
+const MAX_BATCH_SIZE = 32;
+const PREEMPTIBLE_BATCH_SIZE = TOKEN_GROUP_SIZE;
 
 export interface LlamaContextOptions {
   threadCount: number;
@@ -39,11 +42,22 @@ export async function createLlamaContext(
   const context = await model.createContext({
     contextSize,
     sequences: Math.max(1, cachedInstructions.length),
-    batchSize: 32,
+    batchSize: MAX_BATCH_SIZE,
     threads: threadCount,
   });
   /** Ordered from least to most recently used. */
   const sequences = Array.from({ length: context.totalSequences }, () => context.getSequence());
+
+  let lastGeneration = { prompt: "", outputTokens: [] as Token[] };
+
+  /** Decoding is greedy, so a final can go on from where it interrupted a draft of the same text. */
+  function resumeOutput(prompt: string): Token[] {
+    lastGeneration = {
+      prompt,
+      outputTokens: lastGeneration.prompt === prompt ? [...lastGeneration.outputTokens] : [],
+    };
+    return lastGeneration.outputTokens;
+  }
 
   function tokenizeText(text: string): Token[] {
     return model.tokenize(escapeSpecialTokens(text), false, "trimLeadingSpace");
@@ -63,7 +77,7 @@ export async function createLlamaContext(
 
   async function generateText(request: GenerationRequest, job: JobContext): Promise<string> {
     const promptTokens = [...prefixTokens, ...tokenizeText(request.prompt), ...suffixTokens];
-    if (promptTokens.length + request.maxTokens + BATCH_SIZE >= contextSize) {
+    if (promptTokens.length + request.maxTokens + TOKEN_GROUP_SIZE >= contextSize) {
       throw new ApiError(
         "engine_failed",
         `${promptTokens.length} prompt tokens and maxTokens (${request.maxTokens}) exceed contextSize (${contextSize})`,
@@ -72,19 +86,22 @@ export async function createLlamaContext(
     const decoder = request.jsonSchema
       ? await createJsonDecoder(model, request.jsonSchema)
       : createTextDecoder(tokenizeText(request.predictedText ?? ""));
-    const outputTokens: Token[] = [];
+    const outputTokens = request.jsonSchema ? [] : resumeOutput(request.prompt);
 
     while (outputTokens.length <= request.maxTokens) {
       await job.checkpoint();
       const tokens = [...promptTokens, ...outputTokens];
       const sequence = await acquireSequence(tokens.slice(0, -1));
       const inputTokens = tokens.slice(sequence.nextTokenIndex);
-      if (inputTokens.length > BATCH_SIZE) {
-        await sequence.evaluateWithoutGeneratingNewTokens(inputTokens.slice(0, BATCH_SIZE));
+      const batchSize = job.expectsPreemption?.() ? PREEMPTIBLE_BATCH_SIZE : MAX_BATCH_SIZE;
+      if (inputTokens.length > batchSize) {
+        await sequence.evaluateWithoutGeneratingNewTokens(inputTokens.slice(0, batchSize));
         continue;
       }
       for (const token of await decoder.decodeStep(sequence, inputTokens, outputTokens)) {
-        if (model.isEogToken(token)) return model.detokenize(outputTokens);
+        // A template can end a turn with a control token that the GGUF metadata does not declare as an end.
+        if (model.isEogToken(token) || model.getTokenAttributes(token).control)
+          return model.detokenize(outputTokens);
         outputTokens.push(token);
       }
       if (decoder.isComplete?.(outputTokens)) return model.detokenize(outputTokens);

@@ -2,7 +2,7 @@ import { setImmediate } from "node:timers/promises";
 import { ApiError } from "@/apps/server/http/api-error";
 import { JOB_PRIORITIES, type JobContext, type JobOptions, type JobPriority } from "../engines";
 import { createBusyError } from "../errors";
-import { getRank, selectNextJob, selectRefusedJob, type QueueEntry } from "./job-order";
+import { DRAFT_PRIORITIES, getRank, selectNextJob, selectRefusedJob, type QueueEntry } from "./job-order";
 
 export const MAX_QUEUED_JOBS = 32;
 /** Limits on running time, which excludes the time spent queued or suspended. */
@@ -15,6 +15,9 @@ const SUMMARY_TIMEOUT_MS = 600_000;
  */
 const RESUME_DELAY_MS = 10;
 export const SUMMARY_RESUME_DELAY_MS = 750;
+/** A conversation is presumed to go on for this long after its last job. */
+const CONVERSATION_PAUSE_MS = 30_000;
+const SUMMARY_RANK = JOB_PRIORITIES.indexOf("summary");
 
 interface Job extends QueueEntry {
   runningMs: number;
@@ -49,7 +52,10 @@ export class JobQueue {
       const firstStep = this.waitForStep(job);
       this.enforceCapacity();
       await firstStep;
-      return await execute({ checkpoint: () => this.passCheckpoint(job, signal) });
+      return await execute({
+        checkpoint: () => this.passCheckpoint(job, signal),
+        expectsPreemption: () => this.expectsPreemption(job),
+      });
     } finally {
       signal?.removeEventListener("abort", handleAbort);
       this.jobs.delete(job);
@@ -103,13 +109,20 @@ export class JobQueue {
     });
   }
 
+  /** Returns when a job more urgent than `rank` last ended. */
+  private getLastEndMs(rank: number): number {
+    const urgentPriorities = JOB_PRIORITIES.filter((_, index) => index < rank);
+    return Math.max(...urgentPriorities.map((priority) => this.lastEndTimesMs.get(priority) ?? -Infinity));
+  }
+
+  private expectsPreemption({ priority }: Job): boolean {
+    if (priority !== "summary") return DRAFT_PRIORITIES.includes(priority);
+    return performance.now() - this.getLastEndMs(SUMMARY_RANK) < CONVERSATION_PAUSE_MS;
+  }
+
   private getResumeTimeMs(job: Job, nowMs: number): number {
-    const urgentPriorities = JOB_PRIORITIES.filter((_, rank) => rank < getRank(job, nowMs));
-    const lastEndMs = Math.max(
-      ...urgentPriorities.map((priority) => this.lastEndTimesMs.get(priority) ?? -Infinity),
-    );
-    const isLeastUrgent = urgentPriorities.length === JOB_PRIORITIES.length - 1;
-    return lastEndMs + (isLeastUrgent ? SUMMARY_RESUME_DELAY_MS : RESUME_DELAY_MS);
+    const rank = getRank(job, nowMs);
+    return this.getLastEndMs(rank) + (rank === SUMMARY_RANK ? SUMMARY_RESUME_DELAY_MS : RESUME_DELAY_MS);
   }
 
   private startNextStep(): void {

@@ -23,7 +23,16 @@ export interface WorkerProcess {
   terminate(reason?: ApiError): Promise<void>;
 }
 
-const DEFAULT_ENVIRONMENT = {};
+/**
+ * Makes glibc keep freed buffers, so that the next inference does not fault them in again, and use huge pages.
+ * A block above 32 MiB, such as the summarizer's weights, still returns to the system when it is freed.
+ */
+const DEFAULT_ENVIRONMENT = {
+  MALLOC_MMAP_THRESHOLD_: String(32 * 2 ** 20),
+  MALLOC_TRIM_THRESHOLD_: String(256 * 2 ** 20),
+  MALLOC_ARENA_MAX: "1",
+  GLIBC_TUNABLES: "glibc.malloc.hugetlb=1",
+};
 
 export function spawnWorker(
   { entryUrl, execArgv = process.execArgv, signal }: WorkerOptions,
