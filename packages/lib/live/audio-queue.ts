@@ -6,8 +6,8 @@ const MAX_SAMPLE_COUNT = MAX_BACKLOG_SECONDS * SAMPLE_RATE;
 const MAX_GAP_MS = 15_000;
 /** Audio retained before unfinished speech; it covers the server's pre-roll. */
 const PRE_ROLL_MS = 1_000;
-/** Speech this close to a gap is taken to continue inside it. */
-const GAP_TOLERANCE_MS = 150;
+/** Speech this close to a gap is taken to continue inside it. After a gap the VAD needs longer to react. */
+const GAP_TOLERANCE_MS = { before: 150, after: 250 };
 
 interface Chunk {
   sampleOffset: number;
@@ -25,8 +25,8 @@ export interface AudioBatch extends Chunk {
  */
 export interface AudioQueue {
   appendSamples(samples: Int16Array): void;
-  /** Starts a gap, which lasts until the next samples. */
-  beginGap(): void;
+  /** Starts a gap, which lasts until the next samples, and returns its position. */
+  beginGap(): number;
   isInGap(): boolean;
   /** True when a gap ends just before `startMs`. */
   isAfterGap(startMs: number): boolean;
@@ -98,10 +98,6 @@ export function createAudioQueue(): AudioQueue {
   const isInGap = (): boolean => gaps.at(-1)?.endMs === Infinity;
   const getIdleMs = (): number => Math.min(performance.now() - lastAppendTime, MAX_GAP_MS);
 
-  function beginGap(): void {
-    if (!isInGap()) gaps.push({ startMs: endOffset / SAMPLES_PER_MS, endMs: Infinity });
-  }
-
   function dropOverflow(): void {
     let sampleCount = chunks.reduce((sum, { samples }) => sum + samples.length, 0);
     while (sampleCount > MAX_SAMPLE_COUNT) {
@@ -123,10 +119,15 @@ export function createAudioQueue(): AudioQueue {
       dropOverflow();
     },
 
-    beginGap,
+    beginGap() {
+      const startMs = endOffset / SAMPLES_PER_MS;
+      if (!isInGap()) gaps.push({ startMs, endMs: Infinity });
+      return startMs;
+    },
+
     isInGap,
-    isAfterGap: (startMs) => gaps.some((gap) => Math.abs(startMs - gap.endMs) <= GAP_TOLERANCE_MS),
-    isBeforeGap: (endMs) => gaps.some((gap) => Math.abs(gap.startMs - endMs) <= GAP_TOLERANCE_MS),
+    isAfterGap: (startMs) => gaps.some((gap) => Math.abs(startMs - gap.endMs) <= GAP_TOLERANCE_MS.after),
+    isBeforeGap: (endMs) => gaps.some((gap) => Math.abs(gap.startMs - endMs) <= GAP_TOLERANCE_MS.before),
     getPositionMs: () => endOffset / SAMPLES_PER_MS + getIdleMs(),
     getConfirmedMs: () => confirmedOffset / SAMPLES_PER_MS,
     getUnsentMs: () => (endOffset - unsentOffset) / SAMPLES_PER_MS,

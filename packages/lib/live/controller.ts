@@ -30,9 +30,10 @@ export function createLiveController(dependencies: LiveDependencies): LiveContro
   const getStatus = (): LiveStatus => store.getState().status;
 
   function createCaptureListener(attempt: Attempt): CaptureListener {
-    function beginGap(): void {
-      attempt.audio.beginGap();
+    function beginGap(): number {
+      const positionMs = attempt.audio.beginGap();
       attempt.session?.notifyUploader();
+      return positionMs;
     }
     return {
       onSamples(samples) {
@@ -41,8 +42,8 @@ export function createLiveController(dependencies: LiveDependencies): LiveContro
       },
       onMuted: beginGap,
       onStalled() {
-        beginGap();
-        if (attempt.session) captions.markDroppedAudio(attempt.audio.getPositionMs());
+        const positionMs = beginGap();
+        if (attempt.session) captions.markDroppedAudio(positionMs);
       },
       onFailed: () => (attempt.session ? pauseSession() : void endAttempt(attempt, "microphone_failed")),
     };
