@@ -33,7 +33,10 @@ function createSources(url: string, apiKey: string, signal: AbortSignal): Partia
     [`${prefix}_MODEL`, "test-model"],
     [`${prefix}_API_KEY`, apiKey],
   ]);
-  return createRemoteSources(inferenceConfigSchema.parse(Object.fromEntries(settings)), signal);
+  return createRemoteSources(
+    inferenceConfigSchema.parse({ ...Object.fromEntries(settings), REMOTE_TIMEOUT_MS: 60_000 }),
+    signal,
+  );
 }
 
 const controller = new AbortController();

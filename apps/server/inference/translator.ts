@@ -48,7 +48,11 @@ export function createTranslator<Job>(model: LanguageModel<Job>): Translator<Job
 /** Rejects unless both directions give the target script, which catches a wrong model or chat template. */
 export async function checkTranslator<Job>(translator: Translator<Job>, job: Job): Promise<void> {
   for (const request of SELF_CHECK_REQUESTS) {
-    const translation = await translator.translate(request, job);
+    const translation = await translator.translate(request, job).catch((error: unknown) => {
+      throw error instanceof ApiError
+        ? new ApiError(error.code, `Self-check failed: ${error.message}`)
+        : error;
+    });
     const expectedLanguage = getTargetLanguage(request.srcLang);
     if (!/\p{Letter}/u.test(translation) || detectLanguage(translation) !== expectedLanguage) {
       throw new ApiError(

@@ -48,6 +48,12 @@ test("Qwen3.5 receives no system message, and a closed empty thought", () => {
   );
 });
 
+test("a Qwen model without thoughts receives none", () => {
+  expect(renderPrompt("qwen2", QWEN_3_5_TEMPLATE.replaceAll("<think>", ""), "Hello")).toBe(
+    "<|im_start|>user\nHello<|im_end|>\n<|im_start|>assistant\n",
+  );
+});
+
 test("a model without a chat template is refused", () => {
   expect(() => renderPrompt("llama", undefined, "Hello")).toThrow("no tokenizer.chat_template");
 });

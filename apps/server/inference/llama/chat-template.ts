@@ -14,7 +14,12 @@ export function renderChatTemplate(
 ): ChatTemplate {
   const template = model.fileInfo?.metadata.tokenizer.chat_template;
   if (!template) throw new Error("The GGUF file has no tokenizer.chat_template");
+  const isQwen =
+    model.fileInfo?.metadata.general.architecture.startsWith("qwen") && template.includes("<|im_start|>");
   const chatWrapper = resolveChatWrapper({
+    // Automatic selection tries every wrapper, which blocks running captions for a second.
+    type: isQwen ? "qwen" : "jinjaTemplate",
+    fallbackToOtherWrappersOnJinjaError: false,
     fileInfo: model.fileInfo,
     tokenizer: model.tokenizer,
     customWrapperSettings: {

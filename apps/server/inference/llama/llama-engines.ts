@@ -1,14 +1,16 @@
+import { stat } from "node:fs/promises";
 import { readGgufFileInfo } from "node-llama-cpp";
 import { createSummarizer, SUMMARIZER_CONTEXT_SIZE } from "../summarizer";
 import { checkTranslator, createTranslator, TRANSLATOR_CONTEXT } from "../translator";
 import type { JobQueue } from "../worker/job-queue";
 import type { LoadOptions } from "../worker/protocol";
 import type { WorkerEngine } from "../worker/serve-engines";
+import { renderChatTemplate } from "./chat-template";
 import type { LlamaLanguageModel } from "./llama-context";
 import { loadLlamaModel } from "./llama-model";
 import { SharedResource } from "./shared-resource";
 
-const SUMMARIZER_IDLE_TIMEOUT_MS = 120_000;
+export const SUMMARIZER_IDLE_TIMEOUT_MS = 120_000;
 
 export async function loadTranslatorEngine(
   { modelPaths, threadCount }: LoadOptions,
@@ -27,13 +29,23 @@ export async function loadTranslatorEngine(
   return { runJob: translator.translate };
 }
 
-/** Checks only the file's header. The model is in memory from its first job until it has been idle. */
+/** Finds a wrong or truncated file from its header, without loading the weights. */
+async function checkModelFile(modelPath: string): Promise<void> {
+  const { size } = await stat(modelPath);
+  const fileInfo = await readGgufFileInfo(modelPath, { sourceType: "filesystem" });
+  if (fileInfo.tensorInfo?.some(({ fileOffset }) => fileOffset >= size)) {
+    throw new Error(`The GGUF file is truncated at ${size} bytes`);
+  }
+  renderChatTemplate({ fileInfo });
+}
+
+/** The model is in memory from its first job until it has been idle. */
 export async function loadSummarizerEngine({
   modelPaths,
   threadCount,
 }: LoadOptions): Promise<WorkerEngine<"summarizer">> {
   const options = { modelPath: modelPaths[0]!, threadCount, contextSize: SUMMARIZER_CONTEXT_SIZE };
-  await readGgufFileInfo(options.modelPath, { sourceType: "filesystem", readTensorInfo: false });
+  await checkModelFile(options.modelPath);
   const resource = new SharedResource<LlamaLanguageModel>(SUMMARIZER_IDLE_TIMEOUT_MS);
   let model: LlamaLanguageModel;
   return {

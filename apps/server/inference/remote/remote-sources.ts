@@ -3,6 +3,7 @@ import type { ApiError } from "@/apps/server/http/api-error";
 import { SAMPLE_RATE } from "@/packages/contract";
 import type { InferenceConfig } from "../config";
 import type { JobOptions } from "../engines";
+import { createUnavailableError, describeError } from "../errors";
 import type { EngineSource, EngineSources } from "../managed-engine";
 import { createSummarizer } from "../summarizer";
 import { checkTranslator, createTranslator } from "../translator";
@@ -23,7 +24,7 @@ function createRemoteSource<Engine>(
   signal: AbortSignal,
   createEngine: RemoteEngineFactory<Engine>,
 ): EngineSource<Engine> {
-  const checkJob: JobOptions = { priority: "summary", ownerId: "self-check", signal };
+  const checkJob: JobOptions = { priority: "final_translation", ownerId: "self-check", signal };
   return {
     name: `${settings.model} (remote)`,
     async load({ setState }) {
@@ -39,7 +40,10 @@ function createRemoteSource<Engine>(
             RECHECK_INTERVAL_MS,
           ).unref();
       }
-      await createEngine(new RemoteEndpoint(settings, () => {})).checkEngine(checkJob);
+      // Every failure is retried, because the engine can be repaired while this server runs.
+      await createEngine(new RemoteEndpoint(settings, () => {}))
+        .checkEngine(checkJob)
+        .catch((error: unknown) => Promise.reject(createUnavailableError(describeError(error))));
       const { engine, checkEngine } = createEngine(new RemoteEndpoint(settings, handleOutcome));
       return engine;
     },
