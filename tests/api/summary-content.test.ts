@@ -1,4 +1,5 @@
 import { afterAll, afterEach, beforeAll, expect, it, vi } from "vitest";
+import { ApiError } from "@/apps/server/http/api-error";
 import { MAX_TITLE_LENGTH } from "@/packages/contract";
 import { CONSULTATION, createRecord, createTranscript, waitForStatus } from "../support/records";
 import { startTestServer, type TestServer } from "../support/test-server";
@@ -89,4 +90,16 @@ it("gives empty lists and a title from the transcript when nothing was said", as
   ]);
   expect(en).toMatchObject({ keyPoints: [], decisions: [], followUps: [] });
   expect(session.title).toBe(`${"𠮷".repeat(MAX_TITLE_LENGTH / 2 - 1)}…`);
+});
+
+it("keeps the English of one item that cannot be translated", async () => {
+  vi.spyOn(server.engines.translator, "translate").mockImplementation(async ({ text }) => {
+    if (text.includes("amoxicillin")) throw new ApiError("engine_failed", "Injected failure");
+    return TRANSLATIONS[text] ?? text;
+  });
+  const { zh } = await summarizeTranscript(CONSULTATION);
+  expect(zh).toMatchObject({
+    decisions: [`（未能可靠翻译）${CONSULTATION[1]}`],
+    followUps: ["请10天后复诊。"],
+  });
 });

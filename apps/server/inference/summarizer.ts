@@ -1,4 +1,5 @@
 import { z } from "zod";
+import { MAX_TITLE_LENGTH, splitSentences } from "@/packages/contract";
 import { ApiError } from "../http/api-error";
 import type { Summarizer, SummaryRequest } from "./engines";
 import type { LanguageModel } from "./language-model";
@@ -14,20 +15,24 @@ const ITEM_SCHEMA = { type: "string", maxLength: MAX_ITEM_LENGTH } as const;
 const OUTPUT_JSON_SCHEMA = {
   type: "object",
   properties: {
-    title: { type: "string", maxLength: 60 },
+    title: { type: "string", maxLength: MAX_TITLE_LENGTH },
     facts: { type: "array", items: ITEM_SCHEMA, minItems: 1, maxItems: 5 },
     advice: { type: "array", items: ITEM_SCHEMA, maxItems: 3 },
     followUps: { type: "array", items: ITEM_SCHEMA, maxItems: 2 },
   },
 } as const;
 
+/** The grammar cuts a string at `maxLength`, possibly before its "unless" or "not". */
+function removeCutSentence(text: string, maxLength: number): string {
+  return text.length < maxLength ? text : splitSentences(text).slice(0, -1).join(" ");
+}
+
 const itemsSchema = z
   .array(z.string())
-  // The grammar cuts an item at `maxLength`, possibly before its "unless" or "not".
-  .transform((items) => items.filter((item) => item.length < MAX_ITEM_LENGTH));
+  .transform((items) => items.flatMap((item) => removeCutSentence(item, MAX_ITEM_LENGTH) || []));
 
 const outputSchema = z.object({
-  title: z.string(),
+  title: z.string().transform((title) => removeCutSentence(title, MAX_TITLE_LENGTH)),
   facts: itemsSchema,
   advice: itemsSchema,
   followUps: itemsSchema,

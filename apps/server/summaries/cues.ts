@@ -1,14 +1,48 @@
 import type { SummaryContent } from "@/packages/contract";
-import type { Term } from "./terms";
+import { extractTerms, type Term } from "./terms";
 
-const IMPERATIVE =
-  /(?:^|, |\b(?:and|then|so|just) )(?:don't|do not|never|apply|ask|avoid|book|bring|buy|call|check|come|consider|consult|contact|continue|drink|eat|email|fill|follow|get|give|go|keep|make|monitor|pay|prescribe|read|rest|return|ring|schedule|see|seek|send|sign|start|stay|stop|take|try|use|visit|wait)\b/i;
-const COMMITMENT =
-  /'ll\b|\b(?:will|won't|should\w*|must\w*|needs?|ha(?:ve|s) to|going to|gonna|let's|please|(?:you|we|I) (?:can|could|would)|I'd|(?:like|want) you to|worth|due|suggest\w*|recommend\w*|advi[sc]\w+|prescrib\w+|agree\w*|decide\w*|booked|scheduled)\b/i;
-const FOLLOW_UP =
-  /\b(?:(?:come|call|ring|get|check) (?:\w+ )?back|(?:call|ring|contact|text|email) (?:us|me|you|the|\d+)|a call|in touch|follow[- ]up|appointment|see (?:you|me|us) (?:again|in|on|next)|let (?:me|us|you) know|bring)\b/i;
-const WARNING =
-  /\ballergic to\b|^(?:please |but |and )?(?:don't|do not|never|avoid|stop)\b(?! worry| know| think)|\b(?:mustn't|must not|(?:not|n't) allowed)|n't allowed\b/i;
+/** A sentence of this importance is quoted when the model misses it. */
+export const ESSENTIAL_IMPORTANCE = 3;
+
+function compilePhrases(...phrases: string[]): RegExp {
+  return new RegExp(String.raw`\b(?:${phrases.join("|")})\b`, "i");
+}
+
+const CLAUSE_START = String.raw`(?<=^|, |\b(?:and|but|then|so|just|please) )`;
+const IMPERATIVE = compilePhrases(
+  `${CLAUSE_START}(?:don't|do not|apply|ask|avoid|book|bring|buy|call|check|come|consider|consult|contact|continue)`,
+  `${CLAUSE_START}(?:drink|eat|email|fill|follow|get|give|go|keep|make|monitor|pay|read|rest|return|ring|schedule)`,
+  `${CLAUSE_START}(?:see|seek|send|sign|start|stay|stop|take|try|use|visit|wait)`,
+);
+const COMMITMENT = compilePhrases(
+  String.raw`\w+'ll|will|won't|should\w*|must\w*|needs?|ha(?:ve|s) to|going to|gonna|let's|please|I'd`,
+  String.raw`(?:you|we|I) (?:can|could|would)(?!'t| see| think| hear| remember)|due(?! to)|agree\w*|decide\w*|booked|scheduled`,
+);
+const ADVICE = compilePhrases(
+  String.raw`suggest\w*|recommend\w*|advis\w+|prescrib\w+|best (?:thing|course)|(?:be|it's) worth|(?:like|want) you to`,
+  String.raw`(?:you|we)(?:'ll|'d| will| would)? (?:should|must|need|have to)|(?:gonna|going to) have to|make sure|instead of`,
+  String.raw`you (?:can|could) (?:also )?(?:take|try|use)|(?:I|we) can (?:give you|arrange)|important`,
+);
+const ASSESSMENT = compilePhrases(
+  String.raw`(?:it|this|that)\b.{0,12} (?:looks?|sounds?) (?:quite )?like|you (?:may|might|probably) have`,
+  String.raw`something called|diagnos\w+|indicates?|rule out|I'm (?:worried|concerned) about`,
+);
+const FOLLOW_UP = compilePhrases(
+  String.raw`(?:come|call|ring|get|check) (?:\w+ )?back|(?:call|ring|contact|text|email) (?:us|me|you|the|\d+)`,
+  String.raw`a call|in touch|follow[- ]up|appointment|(?:see|speak to) (?:you|me|us) (?:in|on|next|straight)`,
+  String.raw`need to (?:see|speak to) you|let (?:me|us|you) know|bring`,
+);
+const WARNING = compilePhrases(
+  String.raw`allerg(?:ic|y) to|have (?:an? )?(?:\w+ )?allergy|mustn't|must not|(?:not|\w+n't) allowed`,
+  String.raw`${CLAUSE_START}(?:don't|do not|avoid|stop)(?! worry| know| think| have)|instead of|call (?:an ambulance|999|911|000)`,
+);
+const OPENING_QUESTION = compilePhrases(
+  "how (?:can|may) (?:I|we) help|what can (?:I|we) do for you|what brings you|what(?:'s| is| seems to be) (?:been going on|the (?:problem|matter)|wrong)",
+);
+const FORMALITY = compilePhrases(
+  String.raw`date of birth|born|name(?:'s| is)|hear (?:you|me)|private (?:place|and quiet)|nice to (?:see|meet)`,
+);
+const CONDITION = compilePhrases("if|unless|until|in case|as long as|provided");
 const CRITICAL_UNIT_KINDS = new Set([
   "currency",
   "dayPeriod",
@@ -21,22 +55,32 @@ const CRITICAL_UNIT_KINDS = new Set([
 
 /** True for advice, a request, a promise or an agreement. */
 export function statesAction(text: string): boolean {
-  return IMPERATIVE.test(text) || COMMITMENT.test(text);
+  return [IMPERATIVE, COMMITMENT, ADVICE].some((pattern) => pattern.test(text));
 }
 
-/** True for an allergy, a prohibition, a dose, a price, a date, a time or a phone number. */
-export function isCritical(text: string, terms: Term[]): boolean {
-  return (
-    WARNING.test(text) ||
-    terms.some(
-      ({ quantity }) =>
-        quantity &&
-        (quantity.kind !== "number" || quantity.units.some(({ kind }) => CRITICAL_UNIT_KINDS.has(kind))),
-    )
-  );
+export function statesCondition(text: string): boolean {
+  return CONDITION.test(text);
 }
 
 export function classifySentence(text: string): keyof SummaryContent {
   if (!statesAction(text)) return "keyPoints";
   return FOLLOW_UP.test(text) ? "followUps" : "decisions";
+}
+
+/** True for a dose, a price, a date, a time or a phone number. */
+function isCriticalValue({ quantity }: Term): boolean {
+  if (!quantity) return false;
+  return quantity.kind !== "number" || quantity.units.some(({ kind }) => CRITICAL_UNIT_KINDS.has(kind));
+}
+
+/** Rates a sentence from 0 (a formality) to 4 (harmful to miss). `questionText` is what it answers. */
+export function rateImportance(text: string, questionText: string): number {
+  if (FORMALITY.test(`${questionText} ${text}`)) return 0;
+  const terms = extractTerms(text);
+  if (WARNING.test(text) || OPENING_QUESTION.test(questionText) || terms.some(isCriticalValue)) return 4;
+  const listName = classifySentence(text);
+  const isMeasuredAction = listName === "decisions" && terms.some(({ quantity }) => quantity?.units.length);
+  if (listName === "followUps" || isMeasuredAction || ADVICE.test(text) || ASSESSMENT.test(text))
+    return ESSENTIAL_IMPORTANCE;
+  return terms.some(({ polarity }) => polarity === "positive") ? 2 : 1;
 }

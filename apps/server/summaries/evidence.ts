@@ -1,4 +1,5 @@
 import { splitSentences } from "@/packages/contract";
+import { statesCondition } from "./cues";
 import { extractTerms, type Term } from "./terms";
 import type { Turn } from "./transcript";
 
@@ -31,7 +32,8 @@ export function isQuestion(sentence: string): boolean {
   return QUESTION.test(sentence);
 }
 
-function createStatement(turn: Turn, text: string, questions: string[]): Statement {
+function createStatement(sentence: Turn, questions: string[]): Statement {
+  const { text } = sentence;
   const openQuestions = questions.filter((question) => OPEN_QUESTION.test(question));
   const closedQuestions = questions.filter((question) => !OPEN_QUESTION.test(question));
   const terms = extractTerms(text);
@@ -44,7 +46,7 @@ function createStatement(turn: Turn, text: string, questions: string[]): Stateme
     terms.push(...extractTerms(closedQuestions.at(-1) ?? ""));
   }
   const topicTerms = openQuestions.flatMap(extractTerms);
-  return { ...turn, text, questionText: questions.join(" "), terms, topicTerms, isCorrected: false };
+  return { ...sentence, questionText: questions.join(" "), terms, topicTerms, isCorrected: false };
 }
 
 function isReplacedBy({ key, quantity }: Term, correction: Statement): boolean {
@@ -66,21 +68,43 @@ function applyCorrection(statements: Statement[], correction: Statement): void {
   statement.isCorrected = true;
 }
 
+/** Splits `turns` into sentences, and rejoins a condition with the "Or…" or "Then…" that follows a pause. */
+function splitTurns(turns: Turn[]): (Turn & { isTurnStart: boolean })[] {
+  const sentences: ReturnType<typeof splitTurns> = [];
+  for (const turn of turns) {
+    for (const [index, text] of splitSentences(turn.text).entries()) {
+      const previous = sentences.at(-1);
+      if (
+        previous?.speaker === turn.speaker &&
+        /^(?:Or|Then)\b.*[^?]$/.test(text) &&
+        statesCondition(previous.text) &&
+        !isQuestion(previous.text)
+      ) {
+        previous.text = `${previous.text.replace(/\.$/, ",")} ${text[0]!.toLowerCase()}${text.slice(1)}`;
+        previous.needsReview ||= turn.needsReview;
+      } else {
+        sentences.push({ ...turn, text, isTurnStart: index === 0 });
+      }
+    }
+  }
+  return sentences;
+}
+
 /** Returns what `turns` assert. A question that gets no answer asserts nothing. */
 export function extractStatements(turns: Turn[]): Statement[] {
   const statements: Statement[] = [];
   let questions: string[] = [];
-  for (const turn of turns) {
-    for (const [index, sentence] of splitSentences(turn.text).entries()) {
-      if (isQuestion(sentence)) {
-        questions = index === 0 ? [sentence] : [...questions, sentence];
-        continue;
-      }
-      const statement = createStatement(turn, sentence, questions);
-      if (CORRECTION.test(sentence)) applyCorrection(statements, statement);
-      statements.push(statement);
-      questions = [];
+  for (const { isTurnStart, ...sentence } of splitTurns(turns)) {
+    if (isQuestion(sentence.text)) {
+      questions = isTurnStart ? [sentence.text] : [...questions, sentence.text];
+      continue;
     }
+    const statement = createStatement(sentence, questions);
+    if (CORRECTION.test(sentence.text)) applyCorrection(statements, statement);
+    statements.push(statement);
+    // A bare "Yeah." does not answer an open question; the next sentence does.
+    questions =
+      statement.terms.length === 0 ? questions.filter((question) => OPEN_QUESTION.test(question)) : [];
   }
   return statements;
 }

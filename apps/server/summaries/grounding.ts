@@ -1,9 +1,9 @@
 import { mentionsUnit } from "../quantities/units";
+import { statesCondition } from "./cues";
 import type { Statement } from "./evidence";
 import { extractTerms, type Term } from "./terms";
 
 const MAX_SOURCES = 3;
-const CONDITION = /\b(?:if|unless|until|in case|as long as|provided)\b/i;
 
 function hasSameUnit({ quantity }: Term, sourceTerm: Term, source: Statement): boolean {
   const [units, sourceUnits] = [quantity?.units ?? [], sourceTerm.quantity?.units ?? []];
@@ -114,7 +114,7 @@ export function groundItem(itemText: string, statements: Statement[]): Grounding
       matches.some(({ source, terms }) =>
         terms.some((term) => findOccurrences(term, source, source.terms).length > 0),
       ) &&
-      (CONDITION.test(itemText) || !CONDITION.test(bestMatch.source.text)) &&
+      (statesCondition(itemText) || !statesCondition(bestMatch.source.text)) &&
       !hasSubstitution(itemTerms, bestMatch) &&
       !hasMisattributedValue(itemTerms, statements),
   };

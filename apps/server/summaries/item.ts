@@ -5,6 +5,8 @@ export interface SummaryItem {
   listName: keyof SummaryContent;
   /** In English. */
   text: string;
+  /** Decides which items stay when a list is too long. */
+  importance: number;
   /** True when "I" or "we" in `text` is the other person. */
   isOtherSpeakerQuote: boolean;
   /** True when it rests on a caption that was marked for review. */
@@ -15,7 +17,9 @@ export interface SummaryItem {
 function renderDoubtfulTranslation(english: string, chinese: string): string {
   const values = extractValues(english, "en");
   const hasOtherValue = extractValues(chinese, "zh").some((value) => !values.includes(value));
-  return hasOtherValue ? `（未能可靠翻译）${english}` : `${chinese}（译文待核对，原文：${english}）`;
+  return hasOtherValue || !chinese
+    ? `（未能可靠翻译）${english}`
+    : `${chinese}（译文待核对，原文：${english}）`;
 }
 
 /** The user reads the Chinese, and sends the English to the other person. */

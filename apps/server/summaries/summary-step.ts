@@ -1,4 +1,5 @@
-import type { Language, Line, SummaryContent } from "@/packages/contract";
+import type { Language, Line, SummaryContent, TranslateResponse } from "@/packages/contract";
+import { ApiError } from "../http/api-error";
 import type { JobOptions, Summarizer } from "../inference/engines";
 import type { TranslationService } from "../translation/types";
 import { renderItem, type SummaryItem } from "./item";
@@ -27,23 +28,26 @@ interface StepContext {
   jobOptions: JobOptions;
 }
 
+type Translate = (text: string, srcLang: Language) => Promise<TranslateResponse>;
+
+/** Tolerates one failure per step: a model can loop on one sentence, and would do so again on every Retry. */
+function createStepTranslator({ translationService, jobOptions }: StepContext): Translate {
+  let hasFailed = false;
+  return (text, srcLang) =>
+    translationService.translateText({ text, srcLang }, jobOptions).catch((error: unknown) => {
+      if (hasFailed || !(error instanceof ApiError) || error.code !== "engine_failed") throw error;
+      hasFailed = true;
+      return { text: "", detectedLang: srcLang, needsReview: true };
+    });
+}
+
 /** Translates, for the summary only, the Chinese lines whose translation failed during the session. */
-async function fillTranslations(
-  lines: Line[],
-  { translationService, jobOptions }: StepContext,
-): Promise<Line[]> {
+async function fillTranslations(lines: Line[], translate: Translate): Promise<Line[]> {
   const filledLines = [...lines];
   for (const [index, line] of lines.entries()) {
-    if (line.srcLang === "en" || line.dstText !== "") continue;
-    const translation = await translationService.translateText(
-      { text: line.srcText, srcLang: "zh" },
-      jobOptions,
-    );
-    filledLines[index] = {
-      ...line,
-      dstText: translation.text,
-      needsReview: line.needsReview || translation.needsReview,
-    };
+    if (line.srcLang === "en" || line.dstText !== "" || line.needsReview) continue;
+    const { text, needsReview } = await translate(line.srcText, "zh");
+    filledLines[index] = { ...line, dstText: text, needsReview };
   }
   return filledLines;
 }
@@ -54,7 +58,7 @@ async function summarizeNextChunk(
   context: StepContext,
 ): Promise<SummaryProgress> {
   const chunk = getFirstChunk(lines.slice(progress.nextLineIndex));
-  const turns = toTurns(await fillTranslations(chunk, context));
+  const turns = toTurns(await fillTranslations(chunk, createStepTranslator(context)));
   const request = { turns: turns.map(({ speaker, text }) => ({ speaker, text })), noTraining: true } as const;
   const summary =
     turns.length > 0
@@ -69,24 +73,15 @@ async function summarizeNextChunk(
   };
 }
 
-async function translateNextItems(
-  progress: SummaryProgress,
-  { translationService, jobOptions }: StepContext,
-): Promise<SummaryProgress> {
+async function translateNextItems(progress: SummaryProgress, translate: Translate): Promise<SummaryProgress> {
   const items = structuredClone(progress.items);
   for (const item of items.filter(({ texts }) => !texts).slice(0, TRANSLATIONS_PER_STEP)) {
-    item.texts = renderItem(
-      item,
-      await translationService.translateText({ text: item.text, srcLang: "en" }, jobOptions),
-    );
+    item.texts = renderItem(item, await translate(item.text, "en"));
   }
   return { ...progress, items };
 }
 
-async function finishSummary(
-  { items, title }: SummaryProgress,
-  { translationService, jobOptions }: StepContext,
-): Promise<StepResult> {
+async function finishSummary({ items, title }: SummaryProgress, translate: Translate): Promise<StepResult> {
   function getContent(language: Language): SummaryContent {
     const content: SummaryContent = { keyPoints: [], decisions: [], followUps: [] };
     for (const item of items) content[item.listName].push(item.texts![language]);
@@ -95,9 +90,7 @@ async function finishSummary(
 
   return {
     contents: { en: getContent("en"), zh: getContent("zh") },
-    title: title
-      ? toTitle(await translationService.translateText({ text: title, srcLang: "en" }, jobOptions))
-      : undefined,
+    title: title ? toTitle(await translate(title, "en")) : undefined,
   };
 }
 
@@ -110,7 +103,8 @@ export async function runSummaryStep(
   const progress = storedProgress ?? { nextLineIndex: 0, items: [] };
   if (progress.nextLineIndex < lines.length)
     return { progress: await summarizeNextChunk(lines, progress, context) };
+  const translate = createStepTranslator(context);
   if (progress.items.some(({ texts }) => !texts))
-    return { progress: await translateNextItems(progress, context) };
-  return finishSummary(progress, context);
+    return { progress: await translateNextItems(progress, translate) };
+  return finishSummary(progress, translate);
 }

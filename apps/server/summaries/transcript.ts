@@ -11,11 +11,13 @@ const LINE_OVERHEAD = 4;
 const EXPANSION_RATIO = 3;
 
 /** "Oh" can be a digit and "mm" a unit, so they are fillers only at the start of a sentence. */
-const FILLER = /(?:,\s*)?(?<![\w-])(?:[Uu]+[hm]+|[Ee]+rm*|[Aa]+h|[Hh]m+)(?![\w-]),?|^(?:[Oo]+h|[Mm]m+)[,.!]/g;
+const FILLER =
+  /(?:,\s*)?(?<![\w-])(?:[Uu]+[hm]+|[Ee]+rm*|[Aa]+h|[Oo]hh+|[Hh]m+)(?![\w-]),?|^(?:[Oo]+h|[Mm]m+)[,.!]/g;
 const DISCOURSE_MARKER =
   /(?<=^|,)\s*(?:like|you know|I mean|sort of|kind of|basically|well|so|ok(?:ay)?|all right|alright),/gi;
-const REPEATED_WORD =
-  /\b(I|it's|it|the|a|an|and|to|is|you|we|that's|that|in|of|if|so|just|no|yes|yeah|any)(?:,? \1\b(?!'))+/gi;
+/** A restart such as "if it, if it". A repeated digit or spelled letter is content. */
+const REPEATED_WORDS =
+  /\b(?!(?:oh|zero|one|two|three|four|five|six|seven|eight|nine|ten|eleven|twelve|\w+teen|\w+ty|[b-hj-z])\b)([a-z']+(?: [a-z']+)?)(?:, \1(?![\w']))+/gi;
 const PLEASANTRY =
   /\b(?:(?:hi|hello|hey)(?:,? there)?|good (?:morning|afternoon|evening)|how are you(?: doing| today)?|thanks(?: a lot)?|thank you(?: (?:very|so) much)?|you're welcome|(?:good)?bye|take care|sorry|pardon|and|so|well)\b/gi;
 const BACKCHANNEL =
@@ -57,6 +59,10 @@ export function getFirstChunk(lines: Line[]): Line[] {
   return lines.slice(0, isAnswerShort ? lineCount + 1 : Math.max(1, lineCount - 1));
 }
 
+export function capitalizeSentence(text: string): string {
+  return text.charAt(0).toUpperCase() + text.slice(1);
+}
+
 function removeDisfluencies(sentence: string): string {
   const text = sentence
     .replace(/\s+/g, " ")
@@ -64,13 +70,13 @@ function removeDisfluencies(sentence: string): string {
     .replace(FILLER, "")
     .replace(/^(?:[\s,]|\.(?!\d))+/, "")
     .replace(DISCOURSE_MARKER, "")
-    .replace(REPEATED_WORD, "$1")
+    .replace(REPEATED_WORDS, "$1")
     .replace(/[ ,]+([,.?!])(?!\d)/g, "$1")
-    .replace(/^\s*and,/i, "")
+    .replace(/^\s*(?:and)?,/i, "")
     .replace(/, (?:ok(?:ay)?|all right|alright)\?$/i, ".")
     .replace(/ {2,}/g, " ")
     .trim();
-  return text.charAt(0).toUpperCase() + text.slice(1);
+  return capitalizeSentence(text);
 }
 
 function consistsOf(sentence: string, phrases: RegExp): boolean {
