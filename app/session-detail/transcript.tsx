@@ -2,6 +2,7 @@ import { cx } from "class-variance-authority";
 import { memo, type ReactElement } from "react";
 import { FlatList, View, type ListRenderItemInfo } from "react-native";
 import { Badge } from "@/packages/components/badge";
+import { CaptionText } from "@/packages/components/caption-text";
 import { EmptyState } from "@/packages/components/empty-state";
 import { ReviewMark } from "@/packages/components/review-mark";
 import { SpeakerButton } from "@/packages/components/speaker-button";
@@ -13,12 +14,14 @@ import { commonCatalogue } from "@/packages/lib/i18n/common";
 import { formatTimestamp } from "@/packages/lib/i18n/format";
 import { recordsCatalogue } from "@/packages/lib/i18n/records";
 
+/** The user reads a transcript alone, so the Chinese is large whoever spoke. */
 const TranscriptLine = memo(function TranscriptLine({ line }: { line: Line }): ReactElement {
   const { speechPlayer } = useRuntime().live;
   const messages = useMessages(recordsCatalogue);
   const commonMessages = useMessages(commonCatalogue);
   const time = formatTimestamp(line.ts, useLanguage(), { timeStyle: "medium" });
-  const englishText = line.srcLang === "en" ? line.srcText : line.dstText;
+  const [englishText, chineseText] =
+    line.srcLang === "en" ? [line.srcText, line.dstText] : [line.dstText, line.srcText];
 
   return (
     <View
@@ -49,16 +52,15 @@ const TranscriptLine = memo(function TranscriptLine({ line }: { line: Line }): R
           />
         )}
       </View>
-      {line.dstText === "" ? (
-        <Text tone="warning">{messages.untranslated}</Text>
-      ) : (
-        <Text selectable variant={null} className="text-xl font-medium">
-          {line.dstText}
+      {chineseText !== "" && (
+        <CaptionText text={chineseText} size="S" scale="large" testID="transcript-chinese" />
+      )}
+      {englishText !== "" && (
+        <Text selectable tone="muted">
+          {englishText}
         </Text>
       )}
-      <Text selectable tone="muted">
-        {line.srcText}
-      </Text>
+      {line.dstText === "" && <Text tone="warning">{messages.untranslated}</Text>}
       {line.needsReview && <ReviewMark />}
     </View>
   );

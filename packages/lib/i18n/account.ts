@@ -37,7 +37,7 @@ export const accountCatalogue = defineCatalogue({
     account: "账号",
     signIn: "登录",
     signInTitle: "把对话保存下来",
-    signInBenefit: "登录后可以保存对话全文，并获得中英文摘要。",
+    signInBenefit: "登录后可保存对话全文和中英文摘要。",
     signInAction: "登录或注册",
     signedIn: "已登录，对话会保存到您的账号。",
     expired: "登录已过期。重新登录之前，新的对话不会保存。",

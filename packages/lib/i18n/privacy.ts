@@ -18,7 +18,7 @@ export const privacyCatalogue = defineCatalogue({
       },
       {
         title: "Deleting",
-        body: "Deleting a record removes its transcript and summary. Deleting your account removes all your records. We then keep only a one-way code of your sign-in, with this month's usage and whether you used an invite code, so that free minutes cannot be claimed twice. Encrypted backups hold deleted data until they are replaced.",
+        body: "Deleting a record removes its transcript and summary. Deleting your account removes all your records. We then keep some random identifiers and a one-way code of your sign-in, with this month's usage and whether you used an invite code, so that free minutes cannot be claimed twice. Encrypted backups hold deleted data until they are replaced.",
       },
       {
         title: "Crash reports",
@@ -43,7 +43,7 @@ export const privacyCatalogue = defineCatalogue({
       },
       {
         title: "删除数据",
-        body: "删除一条记录，它的全文和摘要会一并删除。注销账号会删除全部记录。为防止重复领取免费时长，注销后我们只保留一个无法还原的登录标识，以及本月用量和是否兑换过邀请码。已删除的数据会留在加密备份中，直到备份被替换。",
+        body: "删除一条记录，它的全文和摘要会一并删除。注销账号会删除全部记录。为防止重复领取免费时长，注销后我们会保留一些随机编号、一个无法还原的登录标识，以及本月用量和是否兑换过邀请码。已删除的数据会留在加密备份中，直到备份被替换。",
       },
       {
         title: "崩溃报告",

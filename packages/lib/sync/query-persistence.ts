@@ -21,6 +21,9 @@ interface CacheEntry {
   storage: KeyValueStorage;
 }
 
+/** A live record changes with every line, and encrypting all of it each time would delay the captions. */
+const liveRecordSchema = z.object({ session: z.object({ status: z.literal("live") }) });
+
 /**
  * Mirrors the account, record list and record queries of `userId` in `storage`, one entry per query,
  * and restores an entry when its query is first used. Null data removes the entry.
@@ -55,6 +58,7 @@ export function persistQueries(
   async function storeQuery(query: Query, entry: CacheEntry): Promise<void> {
     const { data } = query.state;
     if (data === undefined || data === storedData.get(query)) return;
+    if (liveRecordSchema.safeParse(data).success) return;
     storedData.set(query, data);
     if (data === null) await entry.storage.removeItem(entry.key);
     else await entry.storage.setItem(entry.key, JSON.stringify(data));
