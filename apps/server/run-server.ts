@@ -37,6 +37,11 @@ export async function runServer(config: ServerConfig, dependencies: EntryDepende
   });
   try {
     logger.info({ url: await server.listen(config.PORT, config.HOST) }, "Listening");
+    // Node's own report would print the error's message and properties, which can hold user text.
+    process.on("uncaughtException", (error) => {
+      logger.fatal({ err: error }, "Uncaught exception");
+      process.exit(1);
+    });
     logger.info({ signal: await stopSignal }, "Shutting down");
   } finally {
     await server.close();

@@ -17,6 +17,11 @@ import { lines, owners, sessions } from "./schema";
 
 const MARKER = "zanzibarquokka";
 
+function insertLines(database: Database): void {
+  const rows = createLines(200, { srcText: MARKER }).map((line) => ({ ...line, sessionId: "session" }));
+  database.insert(lines).values(rows).run();
+}
+
 function createPopulatedDatabase(): { file: DatabaseFile; database: Database } {
   const file = { filePath: getDatabasePath(createTemporaryDirectory()), key: "correct key" };
   const database = openDatabase(file);
@@ -25,9 +30,15 @@ function createPopulatedDatabase(): { file: DatabaseFile; database: Database } {
     .insert(sessions)
     .values({ id: "session", ownerId: "owner", startedAt: 0, lastActivityAt: 0 })
     .run();
-  const rows = createLines(200, { srcText: MARKER }).map((line) => ({ ...line, sessionId: "session" }));
-  database.insert(lines).values(rows).run();
+  insertLines(database);
   return { file, database };
+}
+
+/** Returns the path of a copy that has the files a crash would leave. */
+function copyOpenDatabase({ filePath }: DatabaseFile): string {
+  const directory = createTemporaryDirectory();
+  cpSync(path.dirname(filePath), directory, { recursive: true });
+  return getDatabasePath(directory);
 }
 
 /** Adds a migration that rebuilds `owners`, a parent of cascading tables, the way drizzle-kit does. */
@@ -60,9 +71,7 @@ function expectRefusal(file: DatabaseFile, expectedCause: RegExp, filePaths = [f
 describe("openDatabase", () => {
   it("refuses a wrong key, and keeps the WAL that a crash left", () => {
     const { file, database } = createPopulatedDatabase();
-    const crashDirectory = createTemporaryDirectory();
-    cpSync(path.dirname(file.filePath), crashDirectory, { recursive: true });
-    const filePath = getDatabasePath(crashDirectory);
+    const filePath = copyOpenDatabase(file);
     expectRefusal({ filePath, key: "wrong key" }, /DATABASE_KEY is wrong/, [filePath, `${filePath}-wal`]);
     expect(dumpDatabase(openDatabase({ ...file, filePath }))).toEqual(dumpDatabase(database));
   });
@@ -75,6 +84,15 @@ describe("openDatabase", () => {
       truncateSync(file.filePath, length);
       expectRefusal(file, /truncated/);
     }
+  });
+
+  it("refuses a truncated file beside the WAL that a crash left", () => {
+    const { file, database } = createPopulatedDatabase();
+    truncateWal(database);
+    insertLines(database);
+    const filePath = copyOpenDatabase(file);
+    truncateSync(filePath, statSync(filePath).size - 5 * 4_096);
+    expectRefusal({ ...file, filePath }, /truncated/, [filePath, `${filePath}-wal`]);
   });
 
   it("keeps every row through a table rebuild, after which the older server refuses the file", () => {

@@ -44,7 +44,12 @@ function verifyFile(file: DatabaseFile, migrationsFolder: string): void {
   if (size <= 1) throw new Error(`the file is truncated to ${size} bytes; restore a backup or delete it`);
   const client = connectToFile(file, { readonly: true });
   try {
-    if (client.pragma("quick_check(1)", { simple: true }) !== "ok") {
+    const expectedSize = client
+      .prepare("select page_count * page_size from pragma_page_count, pragma_page_size")
+      .pluck()
+      .get();
+    // After a crash the missing pages can be in the WAL. Only then is the time to read every page spent.
+    if (size !== expectedSize && client.pragma("quick_check(1)", { simple: true }) !== "ok") {
       throw new Sqlite.SqliteError("quick_check failed", "SQLITE_CORRUPT");
     }
     const knownVersions = readMigrationFiles({ migrationsFolder }).map(({ folderMillis }) => folderMillis);
@@ -62,11 +67,13 @@ function connectAndMigrate(file: DatabaseFile, migrationsFolder: string): Databa
   client.pragma("synchronous = FULL");
   client.pragma("secure_delete = ON");
   const database = drizzle({ client, casing: "snake_case" });
+  const previousVersion = getSchemaVersion(client);
   // With foreign keys on, a migration that rebuilds a table deletes its ON DELETE CASCADE children.
   client.pragma("foreign_keys = OFF");
   migrate(database, { migrationsFolder });
   client.pragma("foreign_keys = ON");
-  const violatingTable = client.pragma("foreign_key_check", { simple: true });
+  const hasMigrated = getSchemaVersion(client) !== previousVersion;
+  const violatingTable = hasMigrated && client.pragma("foreign_key_check", { simple: true });
   if (violatingTable) throw new Error(`table ${violatingTable} violates a foreign key`);
   return database;
 }
