@@ -3,7 +3,7 @@ import type { Vocabulary } from "./vocabulary";
 
 type TokenDecoder = Pick<Vocabulary, "decodeTokens">;
 
-const MIN_SPEECH_PROBABILITY = 0.4;
+const MIN_SPEECH_PROBABILITY = 0.3;
 /** Text of this length and mean log probability is speech even when music or noise dominates the audio. */
 const MIN_FLUENT_TOKENS = 6;
 const MIN_FLUENT_LOG_PROBABILITY = -0.5;

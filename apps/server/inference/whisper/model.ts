@@ -1,7 +1,7 @@
 import { InferenceSession, Tensor } from "onnxruntime-node";
 import { ensureGraphs } from "./graphs/graph-cache";
 import { type WhisperConfig, readWhisperConfig } from "./model-config";
-import { FRAME_SAMPLES, type Padding, createFrameLayout } from "./sparse-padding";
+import { FRAME_SAMPLES, type FrameLayout, type Padding, createFrameLayout } from "./sparse-padding";
 import type { Decoder, Prediction } from "./token-tree";
 import type { Vocabulary } from "./vocabulary";
 import type { JobContext } from "../engines";
@@ -28,17 +28,20 @@ async function runSession(session: InferenceSession, tensors: Tensors, job: JobC
   return session.run(Object.fromEntries(session.inputNames.map((name) => [name, tensors[name]!])));
 }
 
-function createEncoderInputs(samples: Float32Array, padding: Padding, config: WhisperConfig): Tensors {
-  const { positions, keyBias } = createFrameLayout(samples.length, padding);
-  const frameCount = positions.length;
+function createFrameBias(keyBias: Float32Array, rowCount: number): Tensor {
+  const rows = new Float32Array(rowCount * keyBias.length);
+  for (let row = 0; row < rowCount; row++) rows.set(keyBias, row * keyBias.length);
+  return new Tensor(rows, [1, 1, rowCount, keyBias.length]);
+}
+
+function createEncoderInputs(samples: Float32Array, layout: FrameLayout, config: WhisperConfig): Tensors {
+  const frameCount = layout.positions.length;
   const paddedSamples = new Float32Array(frameCount * FRAME_SAMPLES + config.windowSize - config.hopSize);
   paddedSamples.set(samples, config.windowSize / 2);
-  const attentionBias = new Float32Array(frameCount * frameCount);
-  for (let row = 0; row < frameCount; row++) attentionBias.set(keyBias, row * frameCount);
   return {
     samples: new Tensor(paddedSamples, [1, 1, paddedSamples.length]),
-    positions: new Tensor(positions),
-    attention_bias: new Tensor(attentionBias, [1, 1, frameCount, frameCount]),
+    positions: new Tensor(layout.positions),
+    attention_bias: createFrameBias(layout.keyBias, frameCount),
   };
 }
 
@@ -73,12 +76,13 @@ export async function loadWhisperModel(
   const emptyCache = new Tensor(new Float32Array(0), [1, config.headCount, 0, config.headSize]);
   const cacheNames = decoder.inputNames.filter((name) => name.startsWith("past_"));
 
-  function createDecoder(crossAttention: Tensors, job: JobContext): Decoder {
+  function createDecoder(crossAttention: Tensors, keyBias: Float32Array, job: JobContext): Decoder {
     let outputs: Tensors = {};
     return async ({ tokenIds, positions, attentionBias }) => {
       const rowCount = tokenIds.length;
       const inputs: Tensors = {
         ...crossAttention,
+        cross_attention_bias: createFrameBias(keyBias, rowCount),
         probe_ids: probeIds,
         token_ids: new Tensor(tokenIds),
         positions: new Tensor(positions),
@@ -92,12 +96,13 @@ export async function loadWhisperModel(
 
   return {
     async encodeAudio(samples, padding, job) {
-      const inputs = createEncoderInputs(samples, padding, config);
+      const layout = createFrameLayout(samples.length, padding);
+      const inputs = createEncoderInputs(samples, layout, config);
       let outputs: Tensors = {};
       for (const stage of encoderStages) {
         outputs = await runSession(stage, { ...inputs, hidden: outputs.next_hidden! }, job);
       }
-      return createDecoder(outputs, job);
+      return createDecoder(outputs, layout.keyBias, job);
     },
   };
 }

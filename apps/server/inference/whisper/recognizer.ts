@@ -16,7 +16,8 @@ export interface WhisperOptions {
   threadCount: number;
 }
 
-const DEFAULT_PADDING: Padding = { denseFrameCount: 25, sparseFrameCount: 48 };
+const PARTIAL_PADDING: Padding = { denseFrameCount: 25, sparseFrameCount: 24 };
+const FINAL_PADDING: Padding = { denseFrameCount: 25, sparseFrameCount: 48 };
 const RETRY_PADDING: Padding = { denseFrameCount: 100, sparseFrameCount: 200 };
 
 // Above the fastest Mandarin and dictated digits, and below Whisper's 448 positions for 30 s.
@@ -47,7 +48,8 @@ export async function recognizeSpeech(
   const samples = normalizeGain(rawSamples);
   const tokenLimit = BASE_TOKEN_LIMIT + (MAX_TOKENS_PER_SECOND * samples.length) / SAMPLE_RATE;
   const options = { vocabulary, hypothesis, shouldCompareLanguages: isFinal };
-  let transcription = await transcribeAudio(await model.encodeAudio(samples, DEFAULT_PADDING, job), {
+  const padding = isFinal ? FINAL_PADDING : PARTIAL_PADDING;
+  let transcription = await transcribeAudio(await model.encodeAudio(samples, padding, job), {
     ...options,
     shouldTruncate: (tokenIds) => tokenIds.length >= tokenLimit || findTrailingLoop(tokenIds) !== undefined,
   });

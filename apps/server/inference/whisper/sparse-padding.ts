@@ -14,7 +14,7 @@ export interface Padding {
 export interface FrameLayout {
   /** Position in the window of each frame that the encoder computes. */
   positions: Int32Array;
-  /** Added to every self-attention score of the frame as a key. */
+  /** Added to every attention score of the frame as a key, in the encoder and in the decoder. */
   keyBias: Float32Array;
 }
 

@@ -61,7 +61,12 @@ function addEmbedding(context: GraphContext, tokenMatrix: QuantizedMatrix): stri
   ]);
 }
 
-function addLayer(context: GraphContext, input: string, attentionBias: string, layerIndex: number): string {
+function addLayer(
+  context: GraphContext,
+  input: string,
+  biases: Record<"self" | "cross", string>,
+  layerIndex: number,
+): string {
   const { graph, config } = context;
   const layerName = `model.decoder.layers.${layerIndex}`;
   const attributes = { num_heads: config.headCount };
@@ -74,7 +79,7 @@ function addLayer(context: GraphContext, input: string, attentionBias: string, l
   const projections = ["q_proj", "k_proj", "v_proj"].map((name) => addLinear(selfInput, `self_attn.${name}`));
   const selfAttention = graph.addMultiOutputNode(
     "MultiHeadAttention",
-    [...projections, "", "", attentionBias, ...addCacheInputs("past")],
+    [...projections, "", "", biases.self, ...addCacheInputs("past")],
     ["output", "key", "value"],
     attributes,
   );
@@ -84,7 +89,11 @@ function addLayer(context: GraphContext, input: string, attentionBias: string, l
 
   const crossInput = addLayerNorm(context, hidden, `${layerName}.encoder_attn_layer_norm`);
   const query = addLinear(crossInput, "encoder_attn.q_proj");
-  const crossAttention = graph.addNode("MultiHeadAttention", [query, ...addCacheInputs("cross")], attributes);
+  const crossAttention = graph.addNode(
+    "MultiHeadAttention",
+    [query, ...addCacheInputs("cross"), "", "", biases.cross],
+    attributes,
+  );
   hidden = graph.addNode("Add", [hidden, addLinear(crossAttention, "encoder_attn.out_proj")]);
 
   const feedForwardInput = addLayerNorm(context, hidden, `${layerName}.final_layer_norm`);
@@ -94,15 +103,16 @@ function addLayer(context: GraphContext, input: string, attentionBias: string, l
 
 /**
  * Takes any number of `token_ids` with their `positions`; `attention_bias` decides which cached and new
- * tokens each one sees. Outputs, per token, the likeliest next tokens and the log probabilities of `probe_ids`.
+ * tokens each one sees, and `cross_attention_bias` weights the encoder's frames. Outputs, per token, the
+ * likeliest next tokens and the log probabilities of `probe_ids`.
  */
 export function addDecoder(context: GraphContext): void {
   const { graph, config } = context;
   const tokenMatrix = addQuantizedMatrix(context, "model.decoder.embed_tokens.weight");
-  const attentionBias = graph.addInput("attention_bias");
+  const biases = { self: graph.addInput("attention_bias"), cross: graph.addInput("cross_attention_bias") };
   let hidden = addEmbedding(context, tokenMatrix);
   for (let layerIndex = 0; layerIndex < config.decoderLayerCount; layerIndex++) {
-    hidden = addLayer(context, hidden, attentionBias, layerIndex);
+    hidden = addLayer(context, hidden, biases, layerIndex);
   }
   const logits = addProduct(context, addLayerNorm(context, hidden, "model.decoder.layer_norm"), tokenMatrix);
   const logProbabilities = graph.addNode("LogSoftmax", [logits]);
