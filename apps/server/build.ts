@@ -15,6 +15,8 @@ await build({
   outdir: OUTPUT_DIRECTORY,
   outExtension: { ".js": ".mjs" },
   bundle: true,
+  // Keeps dynamic imports lazy, so a process loads a native library only after configuring it.
+  splitting: true,
   packages: "external",
   platform: "node",
   target: "node20",

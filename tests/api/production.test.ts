@@ -1,5 +1,5 @@
 import { once } from "node:events";
-import { readFileSync } from "node:fs";
+import { readdirSync, readFileSync } from "node:fs";
 import http from "node:http";
 import type { AddressInfo } from "node:net";
 import path from "node:path";
@@ -42,19 +42,21 @@ function createSettings(dataDirectory: string): Record<string, string> {
   };
 }
 
-it.each([SERVER_PATH, BACKUP_PATH, "dist/server/inference-worker.mjs"])(
-  "%s needs no development code or package",
-  (bundlePath) => {
-    const source = readFileSync(path.join(REPOSITORY_ROOT, bundlePath), "utf8");
-    expect(source.match(/^\/\/ (dev|tests)\/.*/gm)).toBeNull();
-    const imports = source.matchAll(
-      /(?:^(?:import .*|\} )from |import\()"(?!node:)((?:@[\w-]+\/)?\w[\w.-]*)/gm,
-    );
-    const packageNames = [...imports].map((match) => match[1]);
-    expect(packageNames.length).toBeGreaterThan(0);
-    expect(packageNames.filter((name) => !(name! in manifest.dependencies))).toEqual([]);
-  },
-);
+it("needs no development code or package", () => {
+  const outputDirectory = path.join(REPOSITORY_ROOT, path.dirname(SERVER_PATH));
+  const source = readdirSync(outputDirectory)
+    .filter((fileName) => fileName.endsWith(".mjs"))
+    .map((fileName) => readFileSync(path.join(outputDirectory, fileName), "utf8"))
+    .join("\n");
+  const sourceDirectories = source.match(/(?<=^\/\/ )\w+(?=\/\S+\.ts$)/gm);
+  expect(new Set(sourceDirectories)).toEqual(new Set(["apps", "packages"]));
+  const imports = source.matchAll(
+    /(?:^(?:import .*|\} )from |import\()"(?!node:)((?:@[\w-]+\/)?\w[\w.-]*)/gm,
+  );
+  const packageNames = [...imports].map((match) => match[1]);
+  expect(packageNames).toContain("express");
+  expect(packageNames.filter((name) => !(name! in manifest.dependencies))).toEqual([]);
+});
 
 it("names every missing or invalid setting, without its value, and exits", async () => {
   const settings = { OIDC_CLIENT_ID: "", PORT: "secret", TRANSLATOR_URL: "http://127.0.0.1/secret" };
