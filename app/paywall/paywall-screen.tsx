@@ -1,3 +1,4 @@
+import { useIsFocused } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { View } from "react-native";
 import { Button } from "@/packages/components/button";
@@ -27,7 +28,7 @@ export function PaywallScreen(): ReactElement {
   const language = useLanguage();
   const messages = useMessages(planCatalogue);
   const commonMessages = useMessages(commonCatalogue);
-  const account = useAccount().data;
+  const account = useAccount(useIsFocused()).data;
   const checkout = useCheckout();
   const { outcome, runningType } = checkout;
 

@@ -82,6 +82,7 @@ export function SummaryActions({ scope, session, editor }: SummaryActionsProps):
           testID="summary-send"
           className="flex-1"
           isDisabled={listItems(visibleContent).length === 0}
+          isLoading={share.isPending}
           onPress={sendSummary}
         />
       </View>

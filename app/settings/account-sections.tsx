@@ -1,5 +1,5 @@
-import { useFocusEffect } from "@react-navigation/native";
-import { useCallback, type ReactElement } from "react";
+import { useIsFocused } from "@react-navigation/native";
+import type { ReactElement } from "react";
 import { Card } from "@/packages/components/card";
 import { QueryFallback } from "@/packages/components/query-fallback";
 import { useAccount } from "@/packages/hooks/use-account";
@@ -12,15 +12,8 @@ import { PlanDetails } from "./plan-details";
 
 export function AccountSections(): ReactElement {
   const messages = useMessages(planCatalogue);
-  const query = useAccount();
-  const { data: account, refetch, isEnabled } = query;
-
-  // A friend's redemption changes the quota without any action on this device.
-  useFocusEffect(
-    useCallback(() => {
-      if (isEnabled) void refetch({ cancelRefetch: false });
-    }, [isEnabled, refetch]),
-  );
+  const query = useAccount(useIsFocused());
+  const account = query.data;
 
   return (
     <>

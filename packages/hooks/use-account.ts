@@ -5,8 +5,11 @@ import { redeemInvite } from "@/packages/lib/auth/redeem-invite";
 import { useAuth, useUserScope } from "./use-auth";
 import { useRuntime } from "./use-runtime";
 
-/** Plan and quota of the signed-in user or the guest. It is refetched when the server acknowledges a session's end. */
-export function useAccount(): UseQueryResult<Account> {
+/**
+ * Plan and quota of the signed-in user or the guest. It is refetched when the server acknowledges
+ * a session's end, and each time `isScreenFocused` becomes true.
+ */
+export function useAccount(isScreenFocused = true): UseQueryResult<Account> {
   const runtime = useRuntime();
   const { status } = useAuth();
   const scope = useUserScope();
@@ -14,6 +17,7 @@ export function useAccount(): UseQueryResult<Account> {
     queryKey: queryKeys.account(scope?.userId ?? null),
     queryFn: () => (scope ?? runtime).api.getAccount(),
     enabled: status !== "loading",
+    subscribed: isScreenFocused,
   });
 }
 

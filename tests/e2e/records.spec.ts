@@ -11,6 +11,7 @@ import {
   startSpeaking,
 } from "../support/app";
 import { requireRealModels } from "../support/real-models";
+import { createNumberedLines, scriptSpeech } from "../support/scripted-speech";
 
 const FOLLOW_UP = { name: "Follow-ups, item 1", exact: true };
 
@@ -226,7 +227,7 @@ test("An unsaved draft survives a restart, and its save survives an expired toke
 
 test("Records loads older pages, and a record without a summary explains why", async ({ page }) => {
   const user = await openSignedIn(page);
-  const oldestId = await seedRecord(user, { dstText: "这是这个账号里最早的对话。", needsReview: true });
+  const oldestId = await seedRecord(user, { srcText: "This is the oldest record.", needsReview: true });
   for (let index = 0; index < 30; index++) await seedRecord(user);
   let hasFailed = true;
   await page.route("**/summarize", async (route) => {
@@ -245,7 +246,7 @@ test("Records loads older pages, and a record without a summary explains why", a
   const lastRow = page.getByTestId("record-row").last();
   await expect(async () => {
     await lastRow.scrollIntoViewIfNeeded();
-    await expect(lastRow).toContainText("最早的对话", { timeout: 200 });
+    await expect(lastRow).toContainText("oldest record", { timeout: 200 });
   }).toPass({ timeout: 30_000 });
   await lastRow.click();
   await page.getByTestId("summary-failed").getByRole("button", { name: "Retry" }).click();
@@ -256,5 +257,30 @@ test("Records loads older pages, and a record without a summary explains why", a
     page.waitForRequest("**/tts"),
     getVisible(page, "speaker").first().click(),
   ]);
-  expect(request.postDataJSON().text).toMatch(/^Please take this medicine/);
+  expect(request.postDataJSON().text).toMatch(/^This is the oldest/);
+});
+
+test("A session stopped offline stays readable, and its refused lines can be retried", async ({
+  page,
+  context,
+}) => {
+  const user = await openSignedIn(page);
+  await scriptSpeech(page, createNumberedLines(2));
+  const error = { code: "invalid_request", message: "Scripted refusal" };
+  await page.route("**/lines", (route) => route.fulfill({ status: 400, json: { error } }));
+  await page.getByTestId("tab-live").click();
+  await startSpeaking(page, [1]);
+  await expect(getFinalCaptions(page)).toHaveCount(2);
+  await context.setOffline(true);
+  await page.getByTestId("stop").click();
+  await page.getByRole("tab", { name: "Transcript" }).click();
+  await expect(page.getByTestId("transcript-line")).toHaveCount(2);
+
+  await Promise.all([page.waitForResponse("**/end"), context.setOffline(false)]);
+  await Promise.all([page.waitForResponse("**/sessions"), page.getByTestId("tab-records").click()]);
+  await page.unroute("**/lines");
+  await page.getByTestId("refused-retry").click();
+  await expect(page.getByTestId("record-row")).toHaveText(/Ready\W*$/);
+  const { sessions } = await user.listSessions();
+  expect((await user.getSessionDetail(sessions[0]!.id)).lines).toHaveLength(2);
 });

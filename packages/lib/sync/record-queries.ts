@@ -42,5 +42,9 @@ export async function applyAcknowledgedWrites(
       applyWritesToPages(data, writes),
     );
   }
+  if (types.has("line")) {
+    // A line can list a session or restart its summary. Cancelling on every line would starve a slow request.
+    void queryClient.invalidateQueries({ queryKey: queryKeys.recordList(userId) }, { cancelRefetch: false });
+  }
   if (types.has("end")) void queryClient.invalidateQueries({ queryKey: queryKeys.account(userId) });
 }
