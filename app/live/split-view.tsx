@@ -47,8 +47,13 @@ export function SplitView({ onStart, onToggleSplit }: LiveViewProps): ReactEleme
           {isLive ? <SessionNotice language="en" /> : <StoppedNotice language="en" />}
         </View>
       </View>
+      <View className="items-center border-y border-border bg-surface">
+        <Text role="heading" aria-level={1} variant="detail" tone="muted">
+          听懂 Tingdong
+        </Text>
+      </View>
       {/* The basis is the height of the controls, so that both people get the same room for captions. */}
-      <View testID="split-bottom" className="shrink grow basis-[88px] border-t-2 border-border">
+      <View testID="split-bottom" className="shrink grow basis-[88px]">
         <CaptionList language={language} splitLanguage="zh" emptyState={<SplitHint language={language} />} />
         <View className="px-2">{isLive ? <SessionNotice language={language} /> : <IdleNotice />}</View>
         <SessionControls isCompact onStart={onStart} leading={leading} trailing={<PauseButton />} />

@@ -1,12 +1,13 @@
-import { useState, type ComponentType, type PropsWithChildren } from "react";
-import { View } from "react-native";
+import { useEffect, useState, type ComponentType, type PropsWithChildren } from "react";
+import { Platform, View } from "react-native";
 import { initialWindowMetrics } from "react-native-safe-area-context";
 import { Button } from "@/packages/components/button";
 import { IconButton } from "@/packages/components/icon-button";
 import { useAvailability } from "@/packages/hooks/use-health";
 import { useIsLive } from "@/packages/hooks/use-live";
-import { useMessages } from "@/packages/hooks/use-messages";
+import { useLanguage, useMessages } from "@/packages/hooks/use-messages";
 import { useRuntime } from "@/packages/hooks/use-runtime";
+import { LOCALES } from "@/packages/lib/i18n/format";
 import { devCatalogue } from "./catalogue";
 import { DevToolsDialog } from "./dev-tools-dialog";
 import { StandInBanner } from "./stand-in-banner";
@@ -19,6 +20,11 @@ export function createDevLayout(queueSampleConversation: () => void): ComponentT
     const [isDialogOpen, setIsDialogOpen] = useState(false);
     const isLive = useIsLive();
     const isReady = useAvailability().status === "ready";
+    const language = useLanguage();
+
+    useEffect(() => {
+      if (Platform.OS === "web") document.documentElement.lang = LOCALES[language];
+    }, [language]);
 
     function playSample(): void {
       queueSampleConversation();

@@ -23,7 +23,7 @@ export function Dialog({ title, message, testID, closeLabel, onClose, children }
       <View className="flex-1 items-center justify-center bg-scrim px-5 py-16">
         <View testID={testID} className="max-h-full w-full max-w-sm rounded-2xl bg-surface">
           <ScrollView contentContainerClassName="gap-3 p-5">
-            <Text role="heading" variant="heading">
+            <Text role="heading" aria-level={2} variant="heading">
               {title}
             </Text>
             {message !== undefined && <Text tone="muted">{message}</Text>}

@@ -38,7 +38,13 @@ export function Screen({ testID, title, onBack, actions, children }: ScreenProps
                 className="-ml-3"
               />
             )}
-            <Text role="heading" variant={onBack ? "heading" : "title"} numberOfLines={2} className="flex-1">
+            <Text
+              role="heading"
+              aria-level={1}
+              variant={onBack ? "heading" : "title"}
+              numberOfLines={2}
+              className="flex-1"
+            >
               {title}
             </Text>
             {actions}
