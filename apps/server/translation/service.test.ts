@@ -87,6 +87,14 @@ test("a newer draft supersedes the older one and takes over the sentence that th
   expect(translator.calls).toHaveLength(2);
 });
 
+test("a session has a pending request until its last call settles", async () => {
+  const [draft, final] = [translateText("Please", { isDraft: true }), translateText("Please sit.")];
+  await draft;
+  expect(["session", "other"].map(service.hasPendingRequest)).toEqual([true, false]);
+  await Promise.all([final, resolveCall(1, "请坐。")]);
+  expect(service.hasPendingRequest("session")).toBe(false);
+});
+
 test("sessions share neither translations nor cancellation", async () => {
   const drafts = ["first", "second"].map((sessionId) =>
     translateText("Please sit", { isDraft: true, sessionId }),

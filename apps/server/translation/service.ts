@@ -17,6 +17,7 @@ interface TranslationDependencies {
 
 interface SessionState {
   translator: Translator;
+  pendingRequestCount: number;
   /** Cancels the session's most recent draft. */
   draftController?: AbortController;
 }
@@ -40,7 +41,7 @@ export function createTranslationService({
     const state =
       typeof storedState === "object"
         ? storedState
-        : { translator: createCachingTranslator(engines.translator) };
+        : { translator: createCachingTranslator(engines.translator), pendingRequestCount: 0 };
     if (sessionId !== undefined && storedState !== "ended") sessions.set(sessionId, state);
     return state;
   }
@@ -52,9 +53,14 @@ export function createTranslationService({
       state.draftController?.abort(new ApiError("draft_superseded", "A newer request superseded this draft"));
       state.draftController = request.isDraft ? new AbortController() : undefined;
       const signal = AbortSignal.any([job.signal, state.draftController?.signal].filter((item) => !!item));
+      state.pendingRequestCount += 1;
       return translatePassage(request, (text, srcLang) =>
         state.translator.translate({ text, srcLang }, { ...job, signal }),
-      );
+      ).finally(() => (state.pendingRequestCount -= 1));
+    },
+    hasPendingRequest(sessionId) {
+      const state = sessions.peek(sessionId);
+      return typeof state === "object" && state.pendingRequestCount > 0;
     },
   };
 }

@@ -23,6 +23,8 @@ const REPLIES: Record<Language, Map<string, string>> = {
     当然: "sure|of course|certainly",
     当然不: "of course not",
     还没有: "not yet",
+    不算是: "not really",
+    一点也不: "not at all",
     没有: "none",
     从来没有: "never",
     没问题: "no problem",

@@ -7,4 +7,6 @@ export type ModelCall = (text: string, srcLang: Language) => Promise<string>;
 /** Translation with quantity normalisation, verification and the per-session sentence cache. */
 export interface TranslationService {
   translateText(request: TranslateRequest, job: JobOptions): Promise<TranslateResponse>;
+  /** True while a `translateText` call of the live session `sessionId` is unsettled. */
+  hasPendingRequest(sessionId: string): boolean;
 }
