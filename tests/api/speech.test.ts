@@ -17,7 +17,7 @@ interface Conversation extends EncodedSpeech {
 }
 
 const FLUSH = { flush: true };
-const TWO_LINES = ["take two tablets", 1, "after meals"];
+const TWO_LINES = ["Take two tablets.", 1, "Eat first."];
 
 async function startConversation(parts: SpeechPart[]): Promise<Conversation> {
   const speech = encodeSpeech(parts);
@@ -46,7 +46,7 @@ describe("delivery", () => {
     );
     const response = await readResponse(sendAudio(1, Infinity, FLUSH));
     expect(response).toMatchObject({
-      text: "take two tablets after meals",
+      text: "Take two tablets. Eat first.",
       nextSampleOffset: samples.length,
     });
     expect((await client.post("/usage/tick", { sessionId })).body.remainingSeconds).toBe(590);
@@ -60,18 +60,18 @@ describe("delivery", () => {
       { index: 1, isFinal: true },
     ]);
     expect(await readResponse(sendAudio(0, Infinity, FLUSH))).toEqual(response);
-    expect((await readResponse(sendAudio(0, 0, { fromSegmentIndex: 1 }))).text).toBe("after meals");
-    expect((await readResponse(sendAudio(0, 0))).text).toBe("after meals");
+    expect((await readResponse(sendAudio(0, 0, { fromSegmentIndex: 1 }))).text).toBe("Eat first.");
+    expect((await readResponse(sendAudio(0, 0))).text).toBe("Eat first.");
   });
 
   test("a gap closes the open segment, and times still count from sample 0", async () => {
-    const { client, sessionId, samples, sendAudio } = await startConversation(["one two three four"]);
+    const { client, sessionId, samples, sendAudio } = await startConversation(["One two three four"]);
     await sendAudio(0, 0.64).expect(200);
     const rest = samples.subarray(0.64 * SAMPLE_RATE);
     const { segments } = await readResponse(
       client.uploadAudio(sessionId, rest, { sampleOffset: 10 * SAMPLE_RATE, flush: true }),
     );
-    expect(segments).toMatchObject([{ text: "one two" }, { text: "three four", startMs: 10_000 }]);
+    expect(segments).toMatchObject([{ text: "One two" }, { text: "Three four", startMs: 10_000 }]);
   });
 
   test("a restarted server resumes at the request's sampleOffset and fromSegmentIndex", async () => {
@@ -79,17 +79,17 @@ describe("delivery", () => {
     await sendAudio(0, 1.5, FLUSH).expect(200);
     await server.restart();
     expect(await readResponse(sendAudio(1.5, Infinity, { fromSegmentIndex: 1, flush: true }))).toMatchObject({
-      segments: [{ index: 1, text: "after meals", startMs: 1_884 }],
+      segments: [{ index: 1, text: "Eat first.", startMs: 1_884 }],
     });
   });
 
   test("a segment in which the recognizer hears nothing withdraws its partial", async () => {
-    const { recognizer, sendAudio } = await startConversation(["thank you very much"]);
+    const { recognizer, sendAudio } = await startConversation(["Thank you very much"]);
     await sendAudio(0, Infinity).expect(200);
     expect(await readResponse(sendAudio(0, 0))).toMatchObject({
       text: "",
       isSpeechActive: true,
-      segments: [{ index: 0, isFinal: false, text: "thank you very" }],
+      segments: [{ index: 0, isFinal: false, text: "Thank you" }],
     });
     recognizer.recognize = async () => ({
       text: "",
@@ -137,7 +137,7 @@ describe("engine faults", () => {
     await expectError(sendAudio(1.6, 2), "engine_unavailable");
     await expectError(sendAudio(1.6, Infinity, FLUSH), "engine_unavailable");
     recognize.mockRestore();
-    expect((await readResponse(sendAudio(1.6, Infinity, FLUSH))).text).toBe("take two tablets after meals");
+    expect((await readResponse(sendAudio(1.6, Infinity, FLUSH))).text).toBe("Take two tablets. Eat first.");
   });
 
   test("a VAD failure in the middle of an upload loses no word", async () => {
@@ -149,7 +149,7 @@ describe("engine faults", () => {
         ++frameCount === 15 ? Promise.reject(engineError) : stream.getSpeechProbability(frame),
     });
     await expectError(sendAudio(0, Infinity, FLUSH), "engine_unavailable");
-    expect((await readResponse(sendAudio(0, Infinity, FLUSH))).text).toBe("take two tablets after meals");
+    expect((await readResponse(sendAudio(0, Infinity, FLUSH))).text).toBe("Take two tablets. Eat first.");
   });
 
   test("a stalled recognizer delays no response, and above 60 s of speech new audio gets 429", async () => {
@@ -177,11 +177,11 @@ describe("engine faults", () => {
 
 describe("the end of a session", () => {
   test("an empty flush returns the last words that the quota covered", async () => {
-    const { client, sendAudio } = await startConversation([1, "do not drive", 0.2, "unpaid words"]);
+    const { client, sendAudio } = await startConversation([1, "Do not drive", 0.2, "unpaid words"]);
     await client.post("/dev/usage", { usedSeconds: 598 });
     expect((await readResponse(sendAudio(0, Infinity))).nextSampleOffset).toBe(2 * SAMPLE_RATE);
     await expectError(sendAudio(2, Infinity), "quota_exhausted");
-    expect((await readResponse(sendAudio(2, 2, FLUSH))).text).toBe("do not drive");
+    expect((await readResponse(sendAudio(2, 2, FLUSH))).text).toBe("Do not drive");
   });
 
   test("audio is refused after the end, and the last text is released after the retention time", async () => {
@@ -191,7 +191,7 @@ describe("the end of a session", () => {
     onTestFinished(() => void vi.useRealTimers());
     await client.post(`/sessions/${sessionId}/end`, {}).expect(200);
     await expectError(sendAudio(1, 2), "session_ended");
-    expect((await readResponse(sendAudio(1, 1, FLUSH))).text).toBe("take two tablets");
+    expect((await readResponse(sendAudio(1, 1, FLUSH))).text).toBe("Take two tablets.");
     vi.advanceTimersByTime(ENDED_SESSION_RETENTION_MS);
     await expectError(sendAudio(1, 1, FLUSH), "session_ended");
   });
@@ -218,7 +218,7 @@ test("invalid uploads get a typed 4xx and leave the stream unchanged", async () 
     "not_found",
   );
 
-  expect((await readResponse(sendAudio(0.5, Infinity, FLUSH))).text).toBe("take two tablets after meals");
+  expect((await readResponse(sendAudio(0.5, Infinity, FLUSH))).text).toBe("Take two tablets. Eat first.");
   await client.uploadAudio(sessionId, createSilence(30), { sampleOffset: samples.length }).expect(200);
   await client.post("/stt").query({ sessionId, sampleOffset: 0 }).expect(200);
 });

@@ -15,7 +15,10 @@ const WORD_GAP_SAMPLES = 0.07 * SAMPLE_RATE;
 const QUIET_AMPLITUDE = 100;
 const NORMAL_AMPLITUDE = 8_000;
 
-/** Like Whisper, it keeps only the first language of bilingual audio. A word that was cut is lost. */
+/**
+ * Like Whisper, it keeps only the first language of bilingual audio. It loses a word whose start
+ * was cut, and guesses one whose end was cut.
+ */
 function decodeWords(samples: Float32Array, wordsByAmplitude: Map<number, string>): Recognition {
   const words: string[] = [];
   let runLength = 0;
@@ -24,6 +27,8 @@ function decodeWords(samples: Float32Array, wordsByAmplitude: Map<number, string
     const word = runLength === WORD_SAMPLES && wordsByAmplitude.get(samples[index]! * 32_768);
     if (word) words.push(word);
   }
+  const cutWord = runLength < WORD_SAMPLES && wordsByAmplitude.get(samples.at(-1)! * 32_768);
+  if (cutWord) words.push(detectLanguage(cutWord) === "en" ? "guess" : "猜");
   const language = detectLanguage(words[0] ?? "");
   const text = words.filter((word) => detectLanguage(word) === language).join(" ");
   return { text, language, languageProbability: 1, isLowConfidence: false };
@@ -56,7 +61,10 @@ export function encodeSpeech(parts: SpeechPart[]): EncodedSpeech {
   };
 }
 
-/** Returns distinct words without punctuation, which take 0.32 s each. */
-export function createWords(wordCount: number, stem = "word"): string {
-  return Array.from({ length: wordCount }, (_, index) => `${stem}${index}`).join(" ");
+/** Returns distinct words, which take 0.32 s each, with a period after every `sentenceLength`. */
+export function createWords(wordCount: number, stem = "Word", sentenceLength = Infinity): string {
+  return Array.from(
+    { length: wordCount },
+    (_, index) => `${stem}${index}${(index + 1) % sentenceLength === 0 ? "." : ""}`,
+  ).join(" ");
 }

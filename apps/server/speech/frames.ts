@@ -26,6 +26,10 @@ export function toFrameCount(seconds: number): number {
   return Math.round((seconds * SAMPLE_RATE) / VAD_FRAME_SAMPLES);
 }
 
+export function toMilliseconds(sampleCount: number): number {
+  return Math.round((sampleCount * 1_000) / SAMPLE_RATE);
+}
+
 /** Short enough for 对 or "No", and longer than a click. */
 export const MIN_SPEECH_FRAMES = toFrameCount(0.13);
 /** The VAD reports at least this much of a 0.25 s gap, and less for the closure of a stop consonant. */

@@ -2,8 +2,10 @@ const SILENCE_DBFS = -100;
 
 /** Converts signed 16-bit little-endian PCM to samples in [-1, 1]. */
 export function decodePcm(bytes: Buffer): Float32Array {
+  const view = new DataView(bytes.buffer, bytes.byteOffset, bytes.length);
   const samples = new Float32Array(bytes.length / 2);
-  for (let index = 0; index < samples.length; index++) samples[index] = bytes.readInt16LE(2 * index) / 32_768;
+  for (let index = 0; index < samples.length; index++)
+    samples[index] = view.getInt16(2 * index, true) / 32_768;
   return samples;
 }
 

@@ -47,7 +47,7 @@ export class PendingSegment {
     this.results.push(result);
   }
 
-  /** Returns the results for the speech in `frames` or a prefix of it: longest first, then the accurate model's. */
+  /** Returns the results for the speech in `frames` or a prefix of it: longest first, then final ones. */
   listPrefixResults(frames: readonly Frame[]): RecognizedSpan[] {
     const { startSample, endSample } = getSpeechSpan(frames);
     return this.results
@@ -75,4 +75,8 @@ export class PendingSegment {
         isFinal || (text !== "" && languageProbability >= MIN_DRAFT_LANGUAGE_PROBABILITY),
     );
   }
+}
+
+export function countPendingFrames(segments: readonly PendingSegment[]): number {
+  return segments.reduce((frameCount, segment) => frameCount + segment.frames.length, 0);
 }

@@ -7,18 +7,19 @@ import { planTurnSplit } from "./turn-split";
 
 /** The final recognition starts after this much silence, so that it overlaps the wait for the endpoint. */
 const SPECULATION_FRAMES = toFrameCount(0.1);
-const MIN_PARTIAL_INTERVAL_SAMPLES = 0.45 * SAMPLE_RATE;
+const FIRST_PARTIAL_SAMPLES = 0.45 * SAMPLE_RATE;
+const MIN_PARTIAL_INTERVAL_SAMPLES = 0.28 * SAMPLE_RATE;
 /** A partial's cost grows with the segment, so the interval is at least this fraction of its length. */
 const PARTIAL_INTERVAL_FRACTION = 0.15;
 
 function planPartial(segment: PendingSegment): Step {
   const { startSample, endSample } = getSpeechSpan(segment.frames);
-  const interval = Math.max(
-    MIN_PARTIAL_INTERVAL_SAMPLES,
-    PARTIAL_INTERVAL_FRACTION * (endSample - startSample),
-  );
-  const isDue = endSample - Math.max(startSample, segment.attemptedEndSample) >= interval;
-  return isDue ? { type: "recognize", purpose: "partial", frames: segment.frames } : { type: "wait" };
+  const speechLength = endSample - startSample;
+  const interval = Math.max(MIN_PARTIAL_INTERVAL_SAMPLES, PARTIAL_INTERVAL_FRACTION * speechLength);
+  const isDue = speechLength >= FIRST_PARTIAL_SAMPLES && endSample - segment.attemptedEndSample >= interval;
+  // In a silence the final may be only a frame away, and a native step cannot be interrupted.
+  if (!isDue || segment.countTrailingSilence() > 0) return { type: "wait" };
+  return { type: "recognize", purpose: "partial", frames: segment.frames };
 }
 
 /**

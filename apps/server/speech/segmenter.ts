@@ -13,7 +13,7 @@ const MAX_PRE_ROLL_FRAMES = toFrameCount(0.8);
 const MIN_PRE_ROLL_FRAMES = toFrameCount(0.2);
 const AUDIBLE_MARGIN_DB = 6;
 
-/** With the VAD's release time, this is a silence of about 0.6 s. */
+/** The VAD reports silence a frame or two late, so this is a silence of about 0.6 s. */
 const MAX_ENDPOINT_FRAMES = toFrameCount(0.55);
 /** Between these segment lengths, the silence that ends a segment falls linearly to `MIN_PAUSE_FRAMES`. */
 const SHORT_SEGMENT_FRAMES = toFrameCount(6);
@@ -68,9 +68,5 @@ export class Segmenter {
   /** Stays true through the pauses inside a segment, where the speaker has not finished. */
   isSpeechActive(): boolean {
     return this.openSegment !== undefined || this.preRoll.at(-1)?.isSpeech === true;
-  }
-
-  countPendingFrames(): number {
-    return this.segments.reduce((frameCount, segment) => frameCount + segment.frames.length, 0);
   }
 }

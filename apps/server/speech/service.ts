@@ -1,18 +1,15 @@
 import type { ErrorCode, SttQuery, SttResponse } from "@/packages/contract";
 import type { Principal } from "../auth/principal";
 import { ApiError } from "../http/api-error";
-import type { Engines } from "../inference/engines";
-import type { Logger } from "../logger";
 import type { SessionGate } from "../sessions/session-gate";
 import type { TranslationService } from "../translation/types";
+import type { RecognitionDependencies } from "./recognition-job";
 import { SpeechSession } from "./speech-session";
 import { createTranslationPrefetch } from "./translation-prefetch";
 
-export interface SpeechDependencies {
-  engines: Pick<Engines, "vad" | "recognizer">;
+export interface SpeechDependencies extends RecognitionDependencies {
   sessionGate: SessionGate;
   translationService: TranslationService;
-  logger: Pick<Logger, "debug">;
 }
 
 export interface SpeechService {
@@ -46,6 +43,7 @@ export function createSpeechService({
       engines,
       ownerId,
       logger,
+      isTranslating: () => translationService.hasPendingRequest(sessionId),
       onSpeculativeFinal: createTranslationPrefetch(translationService, sessionId, ownerId),
     });
     sessions.set(sessionId, session);

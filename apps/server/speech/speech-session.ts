@@ -2,6 +2,7 @@ import { MAX_BACKLOG_SECONDS, type SttQuery, type SttResponse } from "@/packages
 import { ApiError } from "../http/api-error";
 import { FrameReader } from "./frame-reader";
 import { toFrameCount } from "./frames";
+import { countPendingFrames } from "./pending-segment";
 import { Segmenter } from "./segmenter";
 import { Transcriber, type SessionDependencies } from "./transcriber";
 
@@ -68,7 +69,7 @@ export class SpeechSession {
     await this.readFrames();
     const startSample = Math.max(sampleOffset, this.nextSampleOffset);
     const newSamples = samples.subarray(startSample - sampleOffset);
-    if (newSamples.length > 0 && this.segmenter.countPendingFrames() > MAX_BACKLOG_FRAMES) {
+    if (newSamples.length > 0 && countPendingFrames(this.segmenter.segments) > MAX_BACKLOG_FRAMES) {
       // The end of the session takes precedence over the backlog, since a retry cannot succeed.
       chargeSamples(0);
       throw new ApiError("backlog_full", `More than ${MAX_BACKLOG_SECONDS} s of speech awaits recognition`, {

@@ -1,30 +1,27 @@
-import { SAMPLE_RATE, type Segment } from "@/packages/contract";
-import type { Engines, Recognition } from "../inference/engines";
-import type { Logger } from "../logger";
-import { isFillerOnly } from "./fillers";
-import { getSpeechSpan } from "./frames";
-import { joinSamples } from "./pcm";
-import type { PendingSegment } from "./pending-segment";
+import type { Segment } from "@/packages/contract";
+import type { JobPriority, Recognition } from "../inference/engines";
+import { getSpeechSpan, toFrameCount, toMilliseconds } from "./frames";
+import { countPendingFrames, type PendingSegment, type RecognizedSpan } from "./pending-segment";
 import { planStep } from "./planner";
+import { recognizeStep, type RecognitionDependencies } from "./recognition-job";
+import { toSegmentText } from "./segment-text";
 import type { RecognizeStep } from "./steps";
 
-export interface SessionDependencies {
-  engines: Pick<Engines, "vad" | "recognizer">;
+export interface SessionDependencies extends RecognitionDependencies {
   ownerId: string;
-  logger: Pick<Logger, "debug">;
+  isTranslating(): boolean;
   /** Receives text that will be final unless speech resumes before the endpoint. */
   onSpeculativeFinal(recognition: Recognition): void;
 }
 
-function toMilliseconds(sampleCount: number): number {
-  return Math.round((sampleCount * 1_000) / SAMPLE_RATE);
-}
+/** More pending audio than one full segment and the start of the next is a backlog. */
+const MAX_LIVE_FRAMES = toFrameCount(15);
 
-function describeSegment(segment: PendingSegment, index: number, recognition?: Recognition): Segment {
+function describeSegment(segment: PendingSegment, index: number, recognition?: RecognizedSpan): Segment {
   const { startSample, endSample } = getSpeechSpan(segment.frames);
   return {
     index,
-    text: !recognition || isFillerOnly(recognition.text) ? "" : recognition.text,
+    text: recognition ? toSegmentText(recognition) : "",
     isFinal: false,
     startMs: toMilliseconds(startSample),
     endMs: toMilliseconds(endSample),
@@ -105,50 +102,41 @@ export class Transcriber {
     this.runningJob = undefined;
   }
 
-  /** A partial waits for the running job. Any other step replaces it, since a final depends on that step. */
+  private getPriority({ purpose }: RecognizeStep): JobPriority {
+    if (purpose === "partial") return "partial_recognition";
+    // A backlog shares the engines with translations, which it would otherwise hold up for every session.
+    return countPendingFrames(this.pendingSegments) > MAX_LIVE_FRAMES
+      ? "final_translation"
+      : "final_recognition";
+  }
+
+  /** Any step but a partial replaces the running job, because a final depends on that step. */
   private startJob(segment: PendingSegment, step: RecognizeStep): void {
     const { startSample, endSample } = getSpeechSpan(step.frames);
     const key = `${step.purpose}:${startSample}:${endSample}`;
-    if (this.runningJob && (step.purpose === "partial" || this.runningJob.key === key)) return;
+    if (this.runningJob?.key === key) return;
+    // Queued behind a translation, a partial would describe audio that is out of date by the time it runs.
+    if (step.purpose === "partial" && (this.runningJob || this.dependencies.isTranslating())) return;
     this.abortJob();
     this.runningJob = { key, controller: new AbortController() };
+    if (step.frames === segment.frames) segment.attemptedEndSample = endSample;
     void this.runJob(segment, step, this.runningJob.controller.signal);
   }
 
-  private async runJob(
-    segment: PendingSegment,
-    { purpose, frames }: RecognizeStep,
-    signal: AbortSignal,
-  ): Promise<void> {
-    const { engines, ownerId, logger, onSpeculativeFinal } = this.dependencies;
-    const span = getSpeechSpan(frames);
-    const isFinal = purpose === "final";
-    const isWholeSegment = frames === segment.frames;
-    const isSpeculative = isFinal && isWholeSegment && !segment.isClosed;
-    if (isWholeSegment) segment.attemptedEndSample = span.endSample;
-    const samples = joinSamples(frames.map((frame) => frame.samples));
-    const earlierResult = segment.listPrefixResults(frames).find((result) => result.text !== "");
-    const hypothesis = earlierResult && { text: earlierResult.text, language: earlierResult.language };
-    const priority = purpose === "partial" ? "partial_recognition" : "final_recognition";
-
-    const startTime = performance.now();
-    const [outcome] = await Promise.allSettled([
-      engines.recognizer.recognize({ samples, isFinal, hypothesis }, { priority, ownerId, signal }),
-    ]);
-    const timing = {
-      audioMs: toMilliseconds(samples.length),
-      durationMs: Math.round(performance.now() - startTime),
-    };
-    logger.debug({ purpose, isAborted: signal.aborted, ...timing }, "Recognition job settled");
+  private async runJob(segment: PendingSegment, step: RecognizeStep, signal: AbortSignal): Promise<void> {
+    const { ownerId, onSpeculativeFinal } = this.dependencies;
+    const wasOpen = !segment.isClosed;
+    const job = { priority: this.getPriority(step), ownerId, signal };
+    const [outcome] = await Promise.allSettled([recognizeStep(segment, step, job, this.dependencies)]);
     if (signal.aborted) return;
 
     this.runningJob = undefined;
     if (outcome.status === "fulfilled") {
-      segment.addResult({ ...outcome.value, ...span, isFinal });
-      if (isSpeculative && segment.findFinalResult(segment.frames) && !isFillerOnly(outcome.value.text)) {
-        onSpeculativeFinal(outcome.value);
-      }
-    } else if (purpose !== "partial") {
+      const result = outcome.value;
+      segment.addResult(result);
+      const text = toSegmentText(result);
+      if (text && wasOpen && segment.findFinalResult(segment.frames)) onSpeculativeFinal({ ...result, text });
+    } else if (step.purpose !== "partial") {
       this.failure = { error: outcome.reason, isReported: false };
     }
     this.runSteps();

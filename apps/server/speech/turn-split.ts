@@ -1,6 +1,7 @@
 import type { Language } from "@/packages/contract";
 import type { Recognition } from "../inference/engines";
 import {
+  countSpeechFrames,
   findQuietestIndex,
   findSpeechRuns,
   MIN_SPEECH_FRAMES,
@@ -18,9 +19,15 @@ const PROBE_POST_ROLL_FRAMES = toFrameCount(0.1);
 const SAME_LANGUAGE_PROBABILITY = 0.9;
 /** A split needs the accurate model to reach this probability on both sides. */
 const CHANGED_LANGUAGE_PROBABILITY = 0.8;
+/** A shorter sound without text is a cough or a breath, and has no language. A longer one is unclear speech. */
+const MAX_NOISE_FRAMES = toFrameCount(0.7);
 
-function getConfidentLanguage(result: Recognition, minProbability: number): Language | undefined {
-  return result.text !== "" && result.languageProbability >= minProbability ? result.language : undefined;
+function canHoldWord(run: FrameRange): boolean {
+  return run.end - run.start >= MIN_SPEECH_FRAMES;
+}
+
+function isConclusive(probe: Recognition): boolean {
+  return probe.text !== "" && probe.languageProbability >= SAME_LANGUAGE_PROBABILITY;
 }
 
 /** Returns the verdict, or the recognition that it still needs. */
@@ -31,22 +38,19 @@ function compareLanguages(
 ): Step | "same" | "different" | "inconclusive" {
   const afterProbe = segment.findResult(after);
   if (!afterProbe) return { type: "recognize", purpose: "probe", frames: after };
-  if (afterProbe.text === "") return "inconclusive";
-  const isConclusive = (result: Recognition): boolean =>
-    !!getConfidentLanguage(result, SAME_LANGUAGE_PROBABILITY);
   const beforeProbe = segment.listPrefixResults(before).find(isConclusive) ?? segment.findResult(before);
   if (!beforeProbe) return { type: "recognize", purpose: "probe", frames: before };
   if (beforeProbe.language === afterProbe.language && (beforeProbe.isFinal || isConclusive(beforeProbe))) {
-    return isConclusive(afterProbe) ? "same" : "inconclusive";
+    return afterProbe.languageProbability >= SAME_LANGUAGE_PROBABILITY ? "same" : "inconclusive";
   }
 
   const languages = new Set<Language>();
   for (const frames of [before, after]) {
     const result = segment.findFinalResult(frames);
     if (!result) return { type: "recognize", purpose: "final", frames };
-    const language = getConfidentLanguage(result, CHANGED_LANGUAGE_PROBABILITY);
-    if (!language) return "inconclusive";
-    languages.add(language);
+    const isNoise = result.text === "" && countSpeechFrames(frames) < MAX_NOISE_FRAMES;
+    if (isNoise || result.languageProbability < CHANGED_LANGUAGE_PROBABILITY) return "inconclusive";
+    languages.add(result.language);
   }
   return languages.size === 1 ? "same" : "different";
 }
@@ -83,10 +87,9 @@ function planPause(
 export function planTurnSplit(segment: PendingSegment, hasSpeechStopped: boolean): Step | undefined {
   const runs = findSpeechRuns(segment.frames);
   for (const [index, run] of runs.entries()) {
-    const previousRun = runs[index - 1];
     const isRunComplete = hasSpeechStopped || index < runs.length - 1;
-    if (!previousRun || (isRunComplete && run.end - run.start < MIN_SPEECH_FRAMES)) continue;
-    const step = planPause(segment, previousRun.end, run, isRunComplete);
+    if (!runs.slice(0, index).some(canHoldWord) || (isRunComplete && !canHoldWord(run))) continue;
+    const step = planPause(segment, runs[index - 1]!.end, run, isRunComplete);
     if (step) return step;
   }
   return undefined;
