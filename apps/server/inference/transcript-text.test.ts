@@ -20,6 +20,7 @@ describe("cleanTranscript", () => {
   it.each([
     "什么时候，怎么去，要么这么办，多么好，那么，你去么？",
     "电话是幺三八",
+    "效果显著",
     "11:30吃2.5毫克，一共1,500元",
     "我对 penicillin 过敏",
     "请发到example.com",

@@ -1,8 +1,9 @@
 import { Converter } from "opencc-js/t2cn";
 import { detectLanguage } from "@/packages/contract";
 
-// The Taiwan table also maps the particle 著 to 着, and keeps words such as 著名.
-const convertTaiwanScript = Converter({ from: "tw", to: "cn" });
+const convertCharacters = Converter({ from: "t", to: "cn" });
+/** Taiwan writes the particle 着 as 著, which Simplified Chinese keeps in words such as 显著 and 著名. */
+const TAIWAN_PARTICLE = /(?<![显土名原专巨卓编论昭所合])著(?![名作称述者])/g;
 
 /** Subtitles, which recognizers learn from, describe sounds as [MUSIC], (coughs), *sighs* or ♪. */
 const SOUND_ANNOTATION = /\[[^\]\d]*\]|\([^)\d]*\)|（[^）\d]*）|【[^】\d]*】|\*[^*\d]*\*|<\|[^|]*\|>|[♩-♯]/gu;
@@ -24,8 +25,7 @@ const CHINESE_PUNCTUATION: Record<string, string> = {
 
 /** Leaves Simplified text unchanged. */
 export function toSimplified(text: string): string {
-  // The Taiwan table reads 么 as a variant of 幺, the spoken digit 1.
-  return convertTaiwanScript(text.replaceAll("么", "麼"));
+  return convertCharacters(text).replace(TAIWAN_PARTICLE, "着").replaceAll("妳", "你");
 }
 
 /** Keeps ASCII punctuation inside 1,500, 2.5, 11:30 and example.com. */
