@@ -1,7 +1,7 @@
 import { splitSentences } from "@/packages/contract";
 
-/** About 2 s of speech, whose synthesis takes under 1 s. */
-const FIRST_CHUNK_WORD_COUNT = 6;
+/** About 1.5 s of speech, whose synthesis takes about 1.2 s. */
+const FIRST_CHUNK_WORD_COUNT = 5;
 /** A shorter fragment would sound like a sentence of its own. */
 const MIN_FRAGMENT_WORD_COUNT = 3;
 /** Synthesis is about twice as fast as speech, so the next chunk is ready in time if it is at most twice as long. */

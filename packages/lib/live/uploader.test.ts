@@ -107,6 +107,19 @@ describe("upload", () => {
     },
   );
 
+  it("shows a notice while recognition keeps failing between successful uploads", async () => {
+    const live = await startLiveSession();
+    await live.speakPhrase("Do not ", 0);
+    live.server.getFault = () =>
+      live.server.listRequests("stt").length % 2 === 0 && { errorCode: "engine_failed" };
+    await live.speakPhrase("word ".repeat(15), 0);
+    expect(live.snapshot.notice).toBe("reconnecting");
+    live.server.getFault = () => false;
+    await advanceTime(2_000);
+    expect(live.snapshot.notice).toBeNull();
+    expect(live.savedLines).toHaveLength(1);
+  });
+
   it("delivers every final once and in order, whichever requests are lost, delayed or reordered", async () => {
     const fault = fc.oneof(
       { weight: 24, arbitrary: fc.record({ requestDelayMs: fc.nat(60), responseDelayMs: fc.nat(60) }) },

@@ -62,6 +62,7 @@ export function startUploader(options: UploaderOptions): Uploader {
   let batchSeconds = MAX_UPLOAD_SECONDS;
   let isFlushed = true;
   let isRefused = false;
+  let isEngineFailing = false;
   let isFinishing = false;
   let lastProgressTime = 0;
 
@@ -85,9 +86,13 @@ export function startUploader(options: UploaderOptions): Uploader {
     pendingSegments = response.segments.filter(({ isFinal }) => !isFinal);
     isFlushed = query.flush && pendingSegments.length === 0;
     batchSeconds = Math.min(2 * batchSeconds, MAX_UPLOAD_SECONDS);
-    lastProgressTime = performance.now();
     queue.confirmResponse(response);
-    connection.recordSuccess();
+    // The server reports each failed recognition once, and answers 200 while it tries again.
+    isEngineFailing &&= response.segments[0]?.isFinal === false;
+    if (!isEngineFailing) {
+      lastProgressTime = performance.now();
+      connection.recordSuccess();
+    }
     options.onResponse(response);
   }
 
@@ -108,6 +113,7 @@ export function startUploader(options: UploaderOptions): Uploader {
     if (isFinishing && performance.now() - lastProgressTime >= FINISH_RETRY_MS) return false;
     // A typed error comes from the same server process, which still has the audio.
     if (getErrorCode(error) === "network_error") queue.rewindQueue();
+    isEngineFailing ||= getErrorCode(error).startsWith("engine_");
     batchSeconds = MIN_BATCH_SECONDS;
     await waitForDelay(connection.recordFailure());
     return true;
