@@ -22,7 +22,6 @@ export const HALF_RULES = [
     ([, whole, unit]) => `${formatChineseNumber(whole)}.5${unit === "分" ? "分钟" : unit}`,
   ),
   createRule("(?<![大多])半个?(?:小时|钟头)", "30分钟"),
-  createRule("(?<![上下前后大])半年", "6个月"),
   createRule("([一三])刻钟", ([, count]) => `${parseChineseNumber(count) * 15}分钟`),
   createRule("(?<![大一])半(?=[片粒颗斤磅升勺]|公[斤里]|毫[克升]|[茶汤]匙|英[里寸])", "0.5"),
 ];

@@ -12,12 +12,20 @@ export interface Unit extends UnitDefinition {
   patterns: Record<Language, UnitPatterns>;
 }
 
+interface UnitMatch {
+  units: Unit[];
+  length: number;
+}
+
 export interface Span {
   start: number;
   end: number;
 }
 
 const NO_MATCH = "(?!)";
+const HOUR_PREFIX = /\b(?:at|by|until|till|from|to|around|about|before|after|since|is|was|it's) $/i;
+const HOUR_PREFIX_LENGTH = 8;
+const HOUR_SUFFIX = /^(?:(?:[-到至]\d+)?[点时:]| ?[ap]\.?m| o'clock)/i;
 const RANGE_TAIL = /^(?: to | or | and |, |[-到至或、])\d+(?:\.\d+)?/;
 
 function compilePatterns(suffix = NO_MATCH, prefix = NO_MATCH): UnitPatterns {
@@ -41,17 +49,12 @@ function compileUnit(kind: UnitKind, definition: UnitDefinition): Unit {
   return { ...definition, kind, patterns };
 }
 
-export const UNITS = Object.entries(UNIT_CATALOGUE).flatMap(([kind, definitions]) =>
+const UNITS = Object.entries(UNIT_CATALOGUE).flatMap(([kind, definitions]) =>
   definitions.map((definition) => compileUnit(kind as UnitKind, definition)),
 );
 
 /** Returns the units with the longest `side` pattern at `index`, and that length. */
-function matchUnits(
-  text: string,
-  index: number,
-  language: Language,
-  side: "prefix" | "suffix",
-): { units: Unit[]; length: number } {
+function matchUnits(text: string, index: number, language: Language, side: "prefix" | "suffix"): UnitMatch {
   const lengths = UNITS.map(({ patterns }) => {
     const pattern = patterns[language][side];
     pattern.lastIndex = index;
@@ -61,21 +64,35 @@ function matchUnits(
   return { units: UNITS.filter((_, unitIndex) => length > 0 && lengths[unitIndex] === length), length };
 }
 
+/** "Two in the morning" and 早上2片 are doses, while "at two in the morning" and 早上2点 are times. */
+function canBeHour(text: string, { start, end }: Span): boolean {
+  return (
+    text.slice(start, end).includes(":") ||
+    HOUR_PREFIX.test(text.slice(Math.max(0, start - HOUR_PREFIX_LENGTH), start)) ||
+    HOUR_SUFFIX.test(text.slice(end))
+  );
+}
+
 /** Returns the possible units of the number at `span`, and the span of the number with its unit. */
 export function readUnits(text: string, span: Span, language: Language): { units: Unit[]; unitSpan: Span } {
-  const prefix = matchUnits(text, span.start, language, "prefix");
-  const suffix = matchUnits(text, span.end, language, "suffix");
   const rangeTail = RANGE_TAIL.exec(text.slice(span.end))?.[0];
   const rangeUnits = rangeTail ? matchUnits(text, span.end + rangeTail.length, language, "suffix").units : [];
   // In "2 to 3 days" both numbers are days, as they are in 2天到3天.
   if (rangeUnits[0]?.kind === "duration") return { units: rangeUnits, unitSpan: span };
-  const [prefixKind, suffixKind] = [prefix.units[0]?.kind, suffix.units[0]?.kind];
-  // 早上2片 is a dose and not a time of day.
-  if (!prefixKind || (prefixKind === "dayPeriod" && suffixKind && suffixKind !== prefixKind)) {
-    return { units: suffix.units, unitSpan: { start: span.start, end: span.end + suffix.length } };
-  }
-  const end = span.end + (suffixKind === prefixKind ? suffix.length : 0);
-  return { units: prefix.units, unitSpan: { start: span.start - prefix.length, end } };
+
+  const matchSide = (index: number, side: "prefix" | "suffix"): UnitMatch => {
+    const match = matchUnits(text, index, language, side);
+    return match.units[0]?.kind === "dayPeriod" && !canBeHour(text, span) ? { units: [], length: 0 } : match;
+  };
+  const [prefix, suffix] = [matchSide(span.start, "prefix"), matchSide(span.end, "suffix")];
+  const { units } = prefix.length > 0 ? prefix : suffix;
+  const suffixLength = suffix.units[0]?.kind === units[0]?.kind ? suffix.length : 0;
+  return { units, unitSpan: { start: span.start - prefix.length, end: span.end + suffixLength } };
+}
+
+/** Returns the units that English spells as `name`. */
+export function findUnits(name: string): Unit[] {
+  return matchUnits(name, 0, "en", "suffix").units;
 }
 
 /** Returns the kind of the unit that `text` starts with, where `text` follows a number. */

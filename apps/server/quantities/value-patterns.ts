@@ -145,6 +145,8 @@ const CHINESE_PATTERNS: ValuePattern[] = [
   ],
   allowValues(/(?<=[这过])两(?=天)/g, "2"),
   allowValues(FIXED_EXPRESSION),
+  // Not rewritten, because 我6个月 reads as an age.
+  [/(?<![上下前后大])半年/g, () => ({ value: "6", impliedUnit: "months" })],
   [/一半|(?<=[减对])半|半(?=个|价)/g, () => ({ value: "0.5", alternatives: ["50"] })],
   [/[二三四五六七八九]?十|[零一二两三四五六七八九百千万]/g, readChineseNumeral],
   allowValues(/半/g, "0.5"),

@@ -1,6 +1,6 @@
 import { splitSentences, type Language } from "@/packages/contract";
 import { normalizeQuantities } from "./normalize";
-import { readUnits, type Span, type Unit } from "./units";
+import { findUnits, readUnits, type Span, type Unit } from "./units";
 import { VALUE_PATTERNS, type Reading, type ValueKind } from "./value-patterns";
 
 export interface Quantity {
@@ -20,7 +20,7 @@ function createQuantity(reading: Reading, text: string, valueSpan: Span, languag
   const { kind = "number", value, alternatives = [], impliedUnit } = reading;
   const acceptedValues = value === undefined ? alternatives : [value, ...alternatives];
   const quantity = { kind, value, acceptedValues, valueSpan, units: [], unitSpan: valueSpan };
-  if (impliedUnit) return { ...quantity, units: readUnits(impliedUnit, { start: 0, end: 0 }, "en").units };
+  if (impliedUnit) return { ...quantity, units: findUnits(impliedUnit) };
   return kind === "weekday" || kind === "month"
     ? quantity
     : { ...quantity, ...readUnits(text, valueSpan, language) };

@@ -19,10 +19,10 @@ const CODE = new RegExp(
   "g",
 );
 
-/** "3PM" and "500MG" are quantities, and COVID-19 has a Chinese name. */
+/** "3PM" and "500MG" are quantities, "I, I, I" is a stammer, and COVID-19 and A1C have Chinese names. */
 function isTranslatable(code: string): boolean {
   return (
-    code.startsWith("COVID") ||
+    /^COVID|^A1C$|^[I, -]{3,}$/.test(code) ||
     (/^\d+[A-Z]{2,}$/.test(code) && getLeadingUnitKind(code.replace(/^\d+/, ""), "en") !== undefined)
   );
 }

@@ -8,7 +8,8 @@ import type { AnalyzedText, Check } from "./analyzed-text";
 /** Units that a translation may neither drop nor add. Others are often implied: "take 2" is 吃2片. */
 const MANDATORY_KINDS: UnitKind[] = ["currency", "dayPeriod", "mass", "volume", "length", "percentage"];
 
-const CURRENCY_NAME = /\b(?:dollars?|euros?|yuan|RMB)\b|美元|英镑|欧元|人民币/g;
+const CURRENCY_NAME =
+  /\b(?:(?:(?:Canadian|Australian|New Zealand|Singapore|Hong Kong) )?dollars?|euros?|yuan|RMB)\b|美元|英镑|欧元|人民币/g;
 const ORDERED_PAIR = new RegExp(
   String.raw`(?<![\d/])(\d+)/(\d+)(?![\d/])|(?:from |从)\D{0,4}(${DIGIT_NUMBER})\D{1,16}(${DIGIT_NUMBER})`,
   "gi",

@@ -66,6 +66,14 @@ const REQUIRED_TERMS = [
     [String.raw`every \d+`, String.raw`每隔?\d+(?=小时|天|周|个)`],
     ["every|each|per|once|apart", "每|隔|[一1]次"],
   ),
+  createTerm(
+    [String.raw`at least\W+\d+`, String.raw`(?:[至最]少|起码).{0,3}\d`],
+    ["least|minimum|less than|or more", "[至最]少|起码|最低|以上|[少低]于"],
+  ),
+  createTerm(
+    [String.raw`(?:at most|maximum of)\W+\d+`, String.raw`[至最]多.{0,3}\d`],
+    ["most|max|maximum|up to|more than|exceed", "[至最]多|最[高大长]|超过|以内"],
+  ),
   createTerm(["empty stomach", "空腹"], ["fast(?:ing)?", "空着?肚|空胃"]),
   createTerm(
     ["(?:%|percent) off", String.raw`优惠\d`],
