@@ -9,7 +9,6 @@ import { useMessages } from "@/packages/hooks/use-messages";
 import { useIsOnline } from "@/packages/hooks/use-online";
 import { useRecord } from "@/packages/hooks/use-records";
 import { getErrorCode } from "@/packages/lib/api/request-error";
-import { commonCatalogue } from "@/packages/lib/i18n/common";
 import { errorCatalogue } from "@/packages/lib/i18n/errors";
 import { recordsCatalogue } from "@/packages/lib/i18n/records";
 import type { UserScope } from "@/packages/lib/sync/user-scope";
@@ -30,7 +29,7 @@ function FallbackScreen({ children }: PropsWithChildren): ReactElement {
 
 function UserRecord({ scope, sessionId }: { scope: UserScope; sessionId: string }): ReactElement {
   const navigation = useAppNavigation();
-  const messages = useMessages(commonCatalogue);
+  const messages = useMessages(recordsCatalogue);
   const errorMessages = useMessages(errorCatalogue);
   const { detail, query } = useRecord(scope, sessionId);
   const isServerReachable =
@@ -58,7 +57,7 @@ function UserRecord({ scope, sessionId }: { scope: UserScope; sessionId: string 
           ) : (
             <EmptyState icon="search-off" title={errorMessages.not_found} testID="record-missing">
               <Button
-                label={messages.records}
+                label={messages.goToRecords}
                 testID="open-records"
                 className="min-w-40"
                 onPress={openRecords}

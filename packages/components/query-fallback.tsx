@@ -22,7 +22,7 @@ export function QueryFallback({ query }: QueryFallbackProps): ReactElement {
     return <EmptyState title={messages.loading} testID="query-loading" />;
   return (
     <EmptyState icon="error-outline" title={errorMessages[getErrorCode(query.error)]} testID="query-error">
-      <Button label={messages.retry} testID="query-retry" onPress={query.refetch} />
+      <Button label={messages.retry} testID="query-retry" className="min-w-40" onPress={query.refetch} />
     </EmptyState>
   );
 }

@@ -1,43 +1,8 @@
 import { expect, test, type Page } from "@playwright/test";
-import { randomUUID } from "node:crypto";
-import type { Language, Summary } from "@/packages/contract";
 import { openSignedIn, recordOpenedUrls, seedRecord } from "../support/accounts";
-import { createUserClient, type TestClient } from "../support/api";
-import {
-  expectNoAxeViolations,
-  getFinalCaptions,
-  getVisible,
-  setDevOptions,
-  startSpeaking,
-} from "../support/app";
+import { expectNoAxeViolations, getFinalCaptions, getVisible, startSpeaking } from "../support/app";
 import { requireRealModels } from "../support/real-models";
-import { createNumberedLines, scriptSpeech } from "../support/scripted-speech";
-
-const FOLLOW_UP = { name: "Follow-ups, item 1", exact: true };
-
-/** Seeds a record with both summaries, and opens it. */
-async function openSummary(page: Page, user: TestClient): Promise<string> {
-  const sessionId = await seedRecord(user);
-  await user.saveSummary(sessionId, "en", {
-    keyPoints: ["Take the medicine with food."],
-    decisions: [],
-    followUps: ["Come back on Friday."],
-  });
-  await user.saveSummary(sessionId, "zh", {
-    keyPoints: ["随餐服药。"],
-    decisions: [],
-    followUps: ["周五复诊。"],
-    isTranslation: true,
-  });
-  await page.getByTestId("tab-records").click();
-  await page.getByTestId("record-row").first().click();
-  await expect(page.getByRole("textbox", FOLLOW_UP)).toHaveValue("Come back on Friday.");
-  return sessionId;
-}
-
-async function getSummary(user: TestClient, sessionId: string, lang: Language): Promise<Summary | undefined> {
-  return (await user.getSessionDetail(sessionId)).summaries.find((summary) => summary.lang === lang);
-}
+import { FOLLOW_UP, getSummary, openSummary } from "../support/summary-screen";
 
 function readSummaryText(page: Page): Promise<string> {
   return page
@@ -164,67 +129,6 @@ test("Send saves a Chinese edit and shows its translation before sharing", async
   });
 });
 
-test("Offline edits and deletions survive a restart and are sent on reconnection", async ({
-  page,
-  context,
-}) => {
-  const user = await openSignedIn(page);
-  await seedRecord(user);
-  const sessionId = await openSummary(page, user);
-  await context.setOffline(true);
-  await page.getByRole("textbox", FOLLOW_UP).fill("Offline marker");
-  await getVisible(page, "back").click();
-  await page.getByTestId("unsaved-save").click();
-  await page.getByTestId("record-row").last().click({ delay: 1_000 });
-  await page.getByTestId("delete-record-confirm").click();
-  await expect(page.getByTestId("record-row")).toHaveText([/Waiting to sync/]);
-  await page.getByTestId("tab-settings").click();
-  await page.getByTestId("sign-out").click();
-  await expect(page.getByTestId("sign-out-dialog")).toContainText("2 conversations");
-  expect(await page.evaluate(() => JSON.stringify(localStorage))).not.toMatch(/Offline marker|medicine|服药/);
-
-  // Reloading needs the bundle, so from here on only the record routes are unreachable.
-  await page.route(/\/sessions/, (route) => route.abort());
-  await context.setOffline(false);
-  await page.reload();
-  await page.getByTestId("tab-records").click();
-  await context.setOffline(true);
-  await page.getByTestId("record-row").click();
-  await expect(page.getByRole("textbox", FOLLOW_UP)).toHaveValue("Offline marker");
-  await expect(page.getByTestId("summary-sync-status")).toContainText("waiting to sync");
-
-  await page.unrouteAll();
-  await context.setOffline(false);
-  await expect.poll(async () => (await user.listSessions()).sessions).toMatchObject([{ id: sessionId }]);
-  expect(await getSummary(user, sessionId, "en")).toMatchObject({ followUps: ["Offline marker"] });
-});
-
-test("An unsaved draft survives a restart, and its save survives an expired token", async ({ page }) => {
-  const subject = randomUUID();
-  const appClient = await openSignedIn(page, subject);
-  const sessionId = await openSummary(page, appClient);
-  await page.getByRole("textbox", FOLLOW_UP).fill("Bring the passport.");
-  await page.getByTestId("tab-records").click();
-  await expect(page.getByTestId("record-row")).toContainText("Unsaved edits");
-  await page.reload();
-  await setDevOptions(page, { subject });
-  await page.getByTestId("tab-records").click();
-  await Promise.all([
-    page.waitForResponse(`**/sessions/${sessionId}`),
-    page.getByTestId("record-row").click(),
-  ]);
-
-  await appClient.signOut();
-  await page.getByTestId("summary-save").click();
-  await expect(page.getByTestId("sign-in-expired")).toBeVisible();
-  await page.getByTestId("sign-in-provider").click();
-  await expect(page.getByRole("textbox", FOLLOW_UP)).toHaveValue("Bring the passport.");
-  const user = await createUserClient(subject);
-  await expect
-    .poll(() => getSummary(user, sessionId, "en"))
-    .toMatchObject({ followUps: ["Bring the passport."] });
-});
-
 test("Records loads older pages, and a record without a summary explains why", async ({ page }) => {
   const user = await openSignedIn(page);
   const oldestId = await seedRecord(user, { srcText: "This is the oldest record.", needsReview: true });
@@ -258,29 +162,4 @@ test("Records loads older pages, and a record without a summary explains why", a
     getVisible(page, "speaker").first().click(),
   ]);
   expect(request.postDataJSON().text).toMatch(/^This is the oldest/);
-});
-
-test("A session stopped offline stays readable, and its refused lines can be retried", async ({
-  page,
-  context,
-}) => {
-  const user = await openSignedIn(page);
-  await scriptSpeech(page, createNumberedLines(2));
-  const error = { code: "invalid_request", message: "Scripted refusal" };
-  await page.route("**/lines", (route) => route.fulfill({ status: 400, json: { error } }));
-  await page.getByTestId("tab-live").click();
-  await startSpeaking(page, [1]);
-  await expect(getFinalCaptions(page)).toHaveCount(2);
-  await context.setOffline(true);
-  await page.getByTestId("stop").click();
-  await page.getByRole("tab", { name: "Transcript" }).click();
-  await expect(page.getByTestId("transcript-line")).toHaveCount(2);
-
-  await Promise.all([page.waitForResponse("**/end"), context.setOffline(false)]);
-  await Promise.all([page.waitForResponse("**/sessions"), page.getByTestId("tab-records").click()]);
-  await page.unroute("**/lines");
-  await page.getByTestId("refused-retry").click();
-  await expect(page.getByTestId("record-row")).toHaveText(/Ready\W*$/);
-  const { sessions } = await user.listSessions();
-  expect((await user.getSessionDetail(sessions[0]!.id)).lines).toHaveLength(2);
 });

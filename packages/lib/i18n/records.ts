@@ -5,6 +5,7 @@ export const recordsCatalogue = defineCatalogue({
     emptyTitle: "No conversations yet",
     emptyMessage: "When a conversation ends, its summary and transcript appear here.",
     goToLive: "Go to Live",
+    goToRecords: "Go to Records",
     untitled: "Conversation",
     statuses: {
       live: "In progress",
@@ -38,6 +39,7 @@ export const recordsCatalogue = defineCatalogue({
     emptyTitle: "还没有对话记录",
     emptyMessage: "对话结束后，摘要和全文会保存在这里。",
     goToLive: "去开始对话",
+    goToRecords: "查看其他记录",
     untitled: "对话",
     statuses: {
       live: "进行中",
