@@ -1,5 +1,5 @@
 import { DataType } from "./graph-builder";
-import { type GraphContext, addBias, addLayerNorm, addWeight } from "./layers";
+import { type GraphContext, addBias, addLayerNorm, addQuantizedWeight, addWeight } from "./layers";
 import { BLOCK_SIZE, BLOCK_ZERO_POINT, quantizePerBlock } from "./quantization";
 
 /** Next tokens returned per position; the full logits never leave the runtime. */
@@ -8,43 +8,59 @@ export const CANDIDATE_COUNT = 12;
 /** `accuracy_level` at which `MatMulNBits` quantizes the activations too, per token and block. */
 const INT8_ACCURACY_LEVEL = 4;
 
-interface QuantizedMatrix {
+const ACTIVATION_ZERO_POINT = 128;
+
+/** The token embedding, which Whisper ties to the output layer. */
+interface TokenMatrix {
   values: string;
   scales: string;
-  outputSize: number;
-  inputSize: number;
+  tokenCount: number;
+  hiddenSize: number;
 }
 
-function addQuantizedMatrix({ graph, readWeight }: GraphContext, name: string): QuantizedMatrix {
-  const { data, shape } = readWeight(name);
-  const [outputSize, inputSize] = shape as [number, number];
-  const blockCount = inputSize / BLOCK_SIZE;
+/** Has a scale per block, because its rounding error goes directly into the logits. */
+function addTokenMatrix({ graph, readWeight }: GraphContext): TokenMatrix {
+  const { data, shape } = readWeight("model.decoder.embed_tokens.weight");
+  const [tokenCount, hiddenSize] = shape as [number, number];
+  const blockCount = hiddenSize / BLOCK_SIZE;
   const { values, scales } = quantizePerBlock(data);
   return {
-    values: graph.addConstant(values, [outputSize, blockCount, BLOCK_SIZE]),
-    scales: graph.addConstant(scales, [outputSize, blockCount]),
-    outputSize,
-    inputSize,
+    values: graph.addConstant(values, [tokenCount, blockCount, BLOCK_SIZE]),
+    scales: graph.addConstant(scales, [tokenCount, blockCount]),
+    tokenCount,
+    hiddenSize,
   };
 }
 
-function addProduct({ graph }: GraphContext, input: string, matrix: QuantizedMatrix, bias = ""): string {
-  return graph.addNode("MatMulNBits", [input, matrix.values, matrix.scales, "", "", bias], {
-    K: matrix.inputSize,
-    N: matrix.outputSize,
+function addLogits({ graph }: GraphContext, input: string, matrix: TokenMatrix): string {
+  return graph.addNode("MatMulNBits", [input, matrix.values, matrix.scales], {
+    K: matrix.hiddenSize,
+    N: matrix.tokenCount,
     bits: 8,
     block_size: BLOCK_SIZE,
     accuracy_level: INT8_ACCURACY_LEVEL,
   });
 }
 
+/** Quantizes each token by its own magnitude, so that its result does not depend on the rest of the batch. */
 function addProjection(context: GraphContext, input: string, layerName: string): string {
-  const matrix = addQuantizedMatrix(context, `${layerName}.weight`);
-  return addProduct(context, input, matrix, addBias(context, layerName));
+  const { graph } = context;
+  const magnitudes = graph.addNode("ReduceMax", [graph.addNode("Abs", [input])], { axes: [-1] });
+  const step = graph.addScalar(1 / (ACTIVATION_ZERO_POINT - 1));
+  const zeroPoint = graph.addConstant(Uint8Array.of(ACTIVATION_ZERO_POINT), []);
+  const activations = graph.addNode("QuantizeLinear", [
+    graph.addNode("Div", [input, magnitudes]),
+    step,
+    zeroPoint,
+  ]);
+  const { values, scales } = addQuantizedWeight(context, layerName);
+  const product = graph.addNode("MatMulIntegerToFloat", [activations, values, step, scales, zeroPoint]);
+  const output = graph.addNode("Mul", [product, magnitudes]);
+  const bias = addBias(context, layerName);
+  return bias ? graph.addNode("Add", [output, bias]) : output;
 }
 
-/** Dequantizes rows of the output matrix, which Whisper ties to the token embedding. */
-function addEmbedding(context: GraphContext, tokenMatrix: QuantizedMatrix): string {
+function addEmbedding(context: GraphContext, tokenMatrix: TokenMatrix): string {
   const { graph } = context;
   const tokenIds = graph.addInput("token_ids", DataType.INT32);
   const quantizedRows = graph.addNode("Gather", [tokenMatrix.values, tokenIds]);
@@ -56,7 +72,7 @@ function addEmbedding(context: GraphContext, tokenMatrix: QuantizedMatrix): stri
   ]);
   const positionTable = addWeight(context, "model.decoder.embed_positions.weight");
   return graph.addNode("Add", [
-    graph.addNode("Reshape", [blocks, graph.addIntegers([1, -1, tokenMatrix.inputSize])]),
+    graph.addNode("Reshape", [blocks, graph.addIntegers([1, -1, tokenMatrix.hiddenSize])]),
     graph.addNode("Gather", [positionTable, graph.addInput("positions", DataType.INT32)]),
   ]);
 }
@@ -108,13 +124,13 @@ function addLayer(
  */
 export function addDecoder(context: GraphContext): void {
   const { graph, config } = context;
-  const tokenMatrix = addQuantizedMatrix(context, "model.decoder.embed_tokens.weight");
+  const tokenMatrix = addTokenMatrix(context);
   const biases = { self: graph.addInput("attention_bias"), cross: graph.addInput("cross_attention_bias") };
   let hidden = addEmbedding(context, tokenMatrix);
   for (let layerIndex = 0; layerIndex < config.decoderLayerCount; layerIndex++) {
     hidden = addLayer(context, hidden, biases, layerIndex);
   }
-  const logits = addProduct(context, addLayerNorm(context, hidden, "model.decoder.layer_norm"), tokenMatrix);
+  const logits = addLogits(context, addLayerNorm(context, hidden, "model.decoder.layer_norm"), tokenMatrix);
   const logProbabilities = graph.addNode("LogSoftmax", [logits]);
   const candidateCount = graph.addIntegers([CANDIDATE_COUNT]);
   const candidates = graph.addMultiOutputNode("TopK", [logProbabilities, candidateCount], ["values", "ids"]);

@@ -1,17 +1,13 @@
 import { DataType } from "./graph-builder";
-import { type GraphContext, addBias, addLayerNorm, addWeight } from "./layers";
+import { type GraphContext, addBias, addLayerNorm, addQuantizedWeight, addWeight } from "./layers";
 import { addLogMel } from "./log-mel";
-import { quantizePerChannel } from "./quantization";
 
 /** A native run cannot be cancelled, so the encoder is a chain of graphs with this many layers each. */
 export const LAYERS_PER_STAGE = 3;
 
 function addLinear(context: GraphContext, input: string, layerName: string, bias: string): string {
-  const { graph, readWeight } = context;
-  const { data, shape } = readWeight(`${layerName}.weight`);
-  const { values, scales } = quantizePerChannel(data, shape[0]!);
-  const weights = graph.addConstant(values, [...shape].reverse());
-  return graph.addNode("DynamicQuantizeMatMul", [input, weights, graph.addConstant(scales), "", bias]);
+  const { values, scales } = addQuantizedWeight(context, layerName);
+  return context.graph.addNode("DynamicQuantizeMatMul", [input, values, scales, "", bias]);
 }
 
 /** Quantizes the activations with one scale for all frames. */

@@ -4,7 +4,13 @@ const { AttributeProto, ModelProto, TensorProto } = onnxProto.onnx;
 export const { DataType } = TensorProto;
 
 const CONTRIB_DOMAIN = "com.microsoft";
-const CONTRIB_OPERATORS = new Set(["DynamicQuantizeMatMul", "Gelu", "MatMulNBits", "MultiHeadAttention"]);
+const CONTRIB_OPERATORS = new Set([
+  "DynamicQuantizeMatMul",
+  "Gelu",
+  "MatMulIntegerToFloat",
+  "MatMulNBits",
+  "MultiHeadAttention",
+]);
 
 type Attributes = Record<string, number | number[]>;
 type TensorData = Float32Array | Int8Array | Uint8Array | BigInt64Array;

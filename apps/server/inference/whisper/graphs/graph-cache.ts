@@ -10,7 +10,7 @@ import { createWeightReader } from "./safetensors";
 import type { WhisperConfig } from "../model-config";
 
 /** Part of each cached file's name. Increment it with every change to the generated graphs. */
-const GRAPH_VERSION = 2;
+const GRAPH_VERSION = 3;
 
 export interface GraphPaths {
   encoderStagePaths: string[];

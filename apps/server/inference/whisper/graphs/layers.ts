@@ -1,4 +1,5 @@
 import type { GraphBuilder } from "./graph-builder";
+import { quantizePerChannel } from "./quantization";
 import type { WeightReader } from "./safetensors";
 import type { WhisperConfig } from "../model-config";
 
@@ -11,6 +12,16 @@ export interface GraphContext {
 export function addWeight({ graph, readWeight }: GraphContext, name: string): string {
   const { data, shape } = readWeight(name);
   return graph.addConstant(data, shape);
+}
+
+/** Adds a linear layer's weights as int8 `values` [inputSize, outputSize] and one scale per output. */
+export function addQuantizedWeight(
+  { graph, readWeight }: GraphContext,
+  layerName: string,
+): { values: string; scales: string } {
+  const { data, shape } = readWeight(`${layerName}.weight`);
+  const { values, scales } = quantizePerChannel(data, shape[0]!);
+  return { values: graph.addConstant(values, [...shape].reverse()), scales: graph.addConstant(scales) };
 }
 
 /** Whisper's key projections have no bias. */
