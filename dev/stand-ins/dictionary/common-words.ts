@@ -39,6 +39,7 @@ export const COMMON_WORDS: Lexicon = {
     good/great/nice/fine=好, see=看, know=知道, think=想, feel=感觉, tell=告诉, give=给, bring=带, call=打电话, help=帮助
     go=去, come=来, come back=回来, stop=停止, pay=支付, send=发送, work=工作, drive=开车, drink=喝, eat=吃, sign=签名
     appointment=预约, tablet/pill=药片, medicine/medication=药, food=食物, meal=餐, alcohol=酒, hurt=疼, pain=疼痛
+    after meal=饭后, before meal=饭前, in the morning=早上, in the afternoon=下午, in the evening=晚上
     fever=发烧, test=检查, blood test=验血, rent=房租, deposit=押金, due=到期, lease=租约, heating=暖气, fix=修理
     name=名字, number=号码, account=账户, card=卡, bill=账单, balance=余额, date of birth=出生日期, homework=作业
   `),

@@ -32,6 +32,8 @@ async function transferFile(
     const transfer = await downloadFile({
       url,
       savePath,
+      // Some mirrors serve ranges without sending Accept-Ranges, and ipull would then not resume.
+      acceptRangeIsKnown: true,
       retry: RETRY_OPTIONS,
       // Behind a firewall that drops packets, each attempt lasts a whole connection timeout.
       retryFetchDownloadInfo: { ...RETRY_OPTIONS, maxRetryTime: 3_000 },

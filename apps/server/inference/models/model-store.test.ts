@@ -35,7 +35,6 @@ async function startHub(mode: Hub["mode"]): Promise<Hub> {
     if (request.headers.range) hub.rangeStarts.push(start);
     if (request.headers.range && hub.mode === "disconnect") return void response.destroy();
     response.writeHead(request.headers.range ? 206 : 200, {
-      "accept-ranges": "bytes",
       "content-length": body.length,
     });
     if (hub.mode === "stall") response.write(WEIGHTS.subarray(start, Math.min(end + 1, 3 * MEBIBYTE)));
