@@ -16,7 +16,7 @@ const OUTPUT_JSON_SCHEMA = {
   type: "object",
   properties: {
     title: { type: "string", maxLength: MAX_TITLE_LENGTH },
-    facts: { type: "array", items: ITEM_SCHEMA, minItems: 1, maxItems: 5 },
+    facts: { type: "array", items: ITEM_SCHEMA, minItems: 2, maxItems: 5 },
     advice: { type: "array", items: ITEM_SCHEMA, maxItems: 3 },
     followUps: { type: "array", items: ITEM_SCHEMA, maxItems: 2 },
   },

@@ -1,8 +1,15 @@
 import type { SummaryContent } from "@/packages/contract";
 import { extractTerms, type Term } from "./terms";
 
-/** A sentence of this importance is quoted when the model misses it. */
-export const ESSENTIAL_IMPORTANCE = 3;
+/** A sentence above `detail` is quoted when the model misses it. */
+export const IMPORTANCE = {
+  formality: 0,
+  denial: 1,
+  detail: 2,
+  circumstance: 3,
+  conclusion: 4,
+  critical: 5,
+} as const;
 
 function compilePhrases(...phrases: string[]): RegExp {
   return new RegExp(String.raw`\b(?:${phrases.join("|")})\b`, "i");
@@ -17,6 +24,7 @@ const IMPERATIVE = compilePhrases(
 const COMMITMENT = compilePhrases(
   String.raw`\w+'ll|will|won't|should\w*|must\w*|needs?|ha(?:ve|s) to|going to|gonna|let's|please|I'd`,
   String.raw`(?:you|we|I) (?:can|could|would)(?!'t| see| think| hear| remember)|due(?! to)|agree\w*|decide\w*|booked|scheduled`,
+  "appointment (?:is|on|at|in)|see you (?:in|on|at|next|tomorrow)",
 );
 const ADVICE = compilePhrases(
   String.raw`suggest\w*|recommend\w*|advis\w+|prescrib\w+|best (?:thing|course)|(?:be|it's) worth|(?:like|want) you to`,
@@ -39,8 +47,14 @@ const WARNING = compilePhrases(
 const OPENING_QUESTION = compilePhrases(
   "how (?:can|may) (?:I|we) help|what can (?:I|we) do for you|what brings you|what(?:'s| is| seems to be) (?:been going on|the (?:problem|matter)|wrong)",
 );
+const AMOUNT_QUESTION = compilePhrases("how (?:many|much|often|long|soon)");
+const CIRCUMSTANCE = compilePhrases(
+  String.raw`I(?:'ve|,)? (?:(?:also|just|only|sometimes|occasionally|used to) )?(?:got|have|had|take|took|get|noticed|started|smoke)`,
+  String.raw`I(?:'m|'ve been) (?:\w+ly )?(?:an?|feeling|having|taking)|my \w+(?:'s)? (?:has|had|died)`,
+  String.raw`you(?:'ve)? (?:mentioned|been saying)|it says`,
+);
 const FORMALITY = compilePhrases(
-  String.raw`date of birth|born|name(?:'s| is)|hear (?:you|me)|private (?:place|and quiet)|nice to (?:see|meet)`,
+  String.raw`date of birth|born|name(?:'s| is)|hear (?:you|me)|private (?:place|and quiet)|nice to (?:see|meet)|welcome to|I'm (?:Dr|doctor)`,
 );
 const CONDITION = compilePhrases("if|unless|until|in case|as long as|provided");
 const CRITICAL_UNIT_KINDS = new Set([
@@ -73,14 +87,20 @@ function isCriticalValue({ quantity }: Term): boolean {
   return quantity.kind !== "number" || quantity.units.some(({ kind }) => CRITICAL_UNIT_KINDS.has(kind));
 }
 
-/** Rates a sentence from 0 (a formality) to 4 (harmful to miss). `questionText` is what it answers. */
-export function rateImportance(text: string, questionText: string): number {
-  if (FORMALITY.test(`${questionText} ${text}`)) return 0;
+/** `sourceText` is the sentence that `text` reports, preceded by the question that it answers. */
+export function rateImportance(text: string, sourceText: string): number {
+  if (WARNING.test(text)) return IMPORTANCE.critical;
+  if (FORMALITY.test(sourceText) && !statesAction(text)) return IMPORTANCE.formality;
   const terms = extractTerms(text);
-  if (WARNING.test(text) || OPENING_QUESTION.test(questionText) || terms.some(isCriticalValue)) return 4;
+  if (OPENING_QUESTION.test(sourceText) || terms.some(isCriticalValue)) return IMPORTANCE.critical;
+
+  if (AMOUNT_QUESTION.test(sourceText) && terms.some(({ quantity }) => quantity))
+    return IMPORTANCE.conclusion;
+
   const listName = classifySentence(text);
-  const isMeasuredAction = listName === "decisions" && terms.some(({ quantity }) => quantity?.units.length);
-  if (listName === "followUps" || isMeasuredAction || ADVICE.test(text) || ASSESSMENT.test(text))
-    return ESSENTIAL_IMPORTANCE;
-  return terms.some(({ polarity }) => polarity === "positive") ? 2 : 1;
+  const hasMeasure = terms.some(({ quantity }) => quantity?.units.length);
+  const isPlan = listName === "followUps" || (listName === "decisions" && hasMeasure);
+  if (isPlan || ADVICE.test(text) || ASSESSMENT.test(text)) return IMPORTANCE.conclusion;
+  if (terms.every(({ polarity }) => polarity !== "positive")) return IMPORTANCE.denial;
+  return terms.length > 1 && CIRCUMSTANCE.test(text) ? IMPORTANCE.circumstance : IMPORTANCE.detail;
 }

@@ -16,7 +16,7 @@ export interface Statement extends Turn {
 }
 
 const QUESTION =
-  /\?\W*$|^(?:(?:do|did|have|are|were|can|could|would|will) (?:you|i|we|they)|(?:is|was|does|has) (?:it|there|he|she))\b/i;
+  /\?\W*$|^(?:(?:do|did|have|are|were|can|could|would|will) (?:you|i|we|they)|(?:is|was|does|has) (?:it|that|this|there|he|she))\b/i;
 const OPEN_QUESTION =
   /(?:^|,|\b(?:and|so|but|me))\s*(?:what|when|where\w*|which|who|why|how)\b(?! (?:you|about)\b)/i;
 const DENIAL =

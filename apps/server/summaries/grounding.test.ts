@@ -21,6 +21,8 @@ const CASES = [
   ["another drug's dose", "Take ibuprofen twice a day. | Take paracetamol 4 times a day.", "Take ibuprofen 2 times a day.", "Take ibuprofen 4 times a day."],
   ["another drug's amount", "Take 200 mg of ibuprofen. | Take 500 mg of paracetamol.", "Take 200 mg of ibuprofen.", "Take 500 mg of ibuprofen."],
   ["another drug's advice", "Take ibuprofen with food. | Take paracetamol at night.", "Take paracetamol at night.", "Take ibuprofen at night."],
+  ["swapped clauses", "Lily is good at maths but she's behind in reading.", "Lily is good at maths.", "Lily is behind in maths."],
+  ["swapped phrases", "Take iron in the morning and zinc at night.", "Take iron in the morning.", "Take iron at night."],
   ["a corrected value", "The scan is on Tuesday. | Sorry, it's on Thursday.", "The scan is on Thursday.", "The scan is on Tuesday."],
   ["an invented drug", "Take a stronger painkiller regularly with food.", "Take the painkiller with food.", "Take codeine regularly with food."],
   ["a lost negation", "Don't take ibuprofen. | Take paracetamol.", "Avoid taking ibuprofen.", "Take ibuprofen."],

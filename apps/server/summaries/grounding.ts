@@ -1,7 +1,7 @@
 import { mentionsUnit } from "../quantities/units";
 import { statesCondition } from "./cues";
 import type { Statement } from "./evidence";
-import { extractTerms, type Term } from "./terms";
+import { extractTerms, hasKey, type Term } from "./terms";
 
 const MAX_SOURCES = 3;
 
@@ -64,15 +64,17 @@ function hasMisattributedValue(itemTerms: Term[], statements: Statement[]): bool
   });
 }
 
-/** Detects "Take ibuprofen at night" for "Take paracetamol at night", where another sentence has ibuprofen. */
-function hasSubstitution(itemTerms: Term[], { source, terms: matchedTerms }: Match): boolean {
+/** Detects "Take ibuprofen at night" for "Take paracetamol at night", where another phrase has ibuprofen. */
+function hasSubstitution(itemTerms: Term[], source: Statement): boolean {
   return itemTerms.some((term, index) => {
     const direction = index === 0 ? -1 : 1;
-    const anchorIndex = source.terms.findIndex(({ key }) => key === itemTerms[index - direction]?.key);
-    const replacedTerm = anchorIndex < 0 ? undefined : source.terms[anchorIndex + direction];
-    return (
-      !matchedTerms.includes(term) && replacedTerm && itemTerms.every(({ key }) => key !== replacedTerm.key)
-    );
+    const anchors = source.terms.filter(({ key }) => key === itemTerms[index - direction]?.key);
+    const replacesNeighbor = (anchor: Term): boolean => {
+      const phraseTerms = source.terms.filter(({ phrase }) => phrase === anchor.phrase);
+      const neighbor = phraseTerms[phraseTerms.indexOf(anchor) + direction];
+      return neighbor !== undefined && !hasKey(itemTerms, neighbor.key) && !hasKey(phraseTerms, term.key);
+    };
+    return anchors.length > 0 && anchors.every(replacesNeighbor);
   });
 }
 
@@ -85,8 +87,8 @@ export interface Grounding {
 }
 
 /**
- * Covers the terms of `itemText` greedily with statements. The item is supported when a few statements hold
- * every word and value of it, with the same units, negation and condition.
+ * Covers the terms of `itemText` greedily with statements. The item is supported when a few statements of one
+ * speaker hold every word and value of it, with the same units, negation and condition.
  */
 export function groundItem(itemText: string, statements: Statement[]): Grounding {
   const itemTerms = extractTerms(itemText);
@@ -110,12 +112,14 @@ export function groundItem(itemText: string, statements: Statement[]): Grounding
     overlap: bestMatch.terms.length / itemTerms.length,
     isSupported:
       remainingTerms.length === 0 &&
-      matches.every(({ conflictCount }) => conflictCount === 0) &&
+      matches.every(
+        ({ source, conflictCount }) => conflictCount === 0 && source.speaker === bestMatch.source.speaker,
+      ) &&
       matches.some(({ source, terms }) =>
         terms.some((term) => findOccurrences(term, source, source.terms).length > 0),
       ) &&
       (statesCondition(itemText) || !statesCondition(bestMatch.source.text)) &&
-      !hasSubstitution(itemTerms, bestMatch) &&
+      !hasSubstitution(itemTerms, bestMatch.source) &&
       !hasMisattributedValue(itemTerms, statements),
   };
 }

@@ -8,13 +8,13 @@ const MAX_EXTRA_ITEMS = 10;
 
 interface Candidate {
   item: SummaryItem;
-  /** Each term with its qualifier and negation. */
+  /** Each term with its unit, qualifier, negation and mood. */
   keys: string[];
 }
 
 function createCandidate(item: SummaryItem): Candidate {
-  const keys = extractTerms(item.text).map(({ key, qualifier, polarity }) =>
-    [key, qualifier, polarity === "positive"].join(),
+  const keys = extractTerms(item.text).map(({ key, quantity, qualifier, polarity, isHypothetical }) =>
+    [key, quantity?.units[0]?.en[0], qualifier, polarity === "positive", isHypothetical].join(),
   );
   return { item, keys };
 }
@@ -24,12 +24,18 @@ function isCoveredBy(candidate: Candidate, other: Candidate): boolean {
   return candidate.keys.every((key) => other.keys.includes(key));
 }
 
-/** Keeps the more complete of two items that say the same, or else the earlier one. */
+/** Keeps the more complete of two items that say the same, or else the earlier one, at the higher importance. */
 function mergeDuplicates(candidates: Candidate[]): Candidate[] {
   let keptCandidates: Candidate[] = [];
   for (const candidate of candidates) {
-    if (keptCandidates.some((other) => isCoveredBy(candidate, other))) continue;
-    keptCandidates = [...keptCandidates.filter((other) => !isCoveredBy(other, candidate)), candidate];
+    const survivor = keptCandidates.find((other) => isCoveredBy(candidate, other)) ?? candidate;
+    keptCandidates.push(candidate);
+    const duplicates = keptCandidates.filter((other) => isCoveredBy(other, survivor));
+    survivor.item = {
+      ...survivor.item,
+      importance: Math.max(...duplicates.map(({ item }) => item.importance)),
+    };
+    keptCandidates = keptCandidates.filter((other) => other === survivor || !duplicates.includes(other));
   }
   return keptCandidates;
 }

@@ -4,7 +4,7 @@ import type { JobOptions, Summarizer } from "../inference/engines";
 import type { TranslationService } from "../translation/types";
 import { renderItem, type SummaryItem } from "./item";
 import { selectItems } from "./selection";
-import { toTitle } from "./title";
+import { selectTitle, toTitle } from "./title";
 import { getFirstChunk, toTurns } from "./transcript";
 import { verifySummary } from "./verification";
 
@@ -14,8 +14,8 @@ const TRANSLATIONS_PER_STEP = 10;
 /** Stored as JSON after every step. */
 export interface SummaryProgress {
   nextLineIndex: number;
-  /** The first English title that the transcript supports. */
-  title?: string;
+  /** The verified English titles of the chunks so far. */
+  titles: string[];
   items: (SummaryItem & { texts?: Record<Language, string> })[];
 }
 
@@ -68,7 +68,7 @@ async function summarizeNextChunk(
   const nextLineIndex = progress.nextLineIndex + chunk.length;
   return {
     nextLineIndex,
-    title: progress.title ?? summary?.title,
+    titles: progress.titles.concat(summary?.title ?? []),
     items: nextLineIndex < lines.length ? items : selectItems(items, lines.length),
   };
 }
@@ -81,13 +81,14 @@ async function translateNextItems(progress: SummaryProgress, translate: Translat
   return { ...progress, items };
 }
 
-async function finishSummary({ items, title }: SummaryProgress, translate: Translate): Promise<StepResult> {
+async function finishSummary({ items, titles }: SummaryProgress, translate: Translate): Promise<StepResult> {
   function getContent(language: Language): SummaryContent {
     const content: SummaryContent = { keyPoints: [], decisions: [], followUps: [] };
     for (const item of items) content[item.listName].push(item.texts![language]);
     return content;
   }
 
+  const title = selectTitle(titles);
   return {
     contents: { en: getContent("en"), zh: getContent("zh") },
     title: title ? toTitle(await translate(title, "en")) : undefined,
@@ -100,7 +101,7 @@ export async function runSummaryStep(
   storedProgress: SummaryProgress | undefined,
   context: StepContext,
 ): Promise<StepResult> {
-  const progress = storedProgress ?? { nextLineIndex: 0, items: [] };
+  const progress = storedProgress ?? { nextLineIndex: 0, titles: [], items: [] };
   if (progress.nextLineIndex < lines.length)
     return { progress: await summarizeNextChunk(lines, progress, context) };
   const translate = createStepTranslator(context);

@@ -14,6 +14,8 @@ export interface Term {
   polarity: "positive" | "negative" | "subject";
   /** True after "if", "might be" and the like. */
   isHypothetical: boolean;
+  /** The words around it, up to the nearest "and" or clause boundary. */
+  phrase: string;
 }
 
 const STOP_WORDS = new Set(
@@ -95,6 +97,7 @@ function extractClauseTerms(clause: string): Term[] {
     qualifier: QUALIFIER.exec(clause.slice(0, offset).toLowerCase())?.[1],
     polarity: offset > negationOffset ? "negative" : initialPolarity,
     isHypothetical: offset >= hypothesisOffset,
+    phrase: clause.slice(0, offset).split(" and ").at(-1)! + clause.slice(offset).split(" and ")[0],
   }));
 }
 
@@ -104,4 +107,8 @@ export function extractTerms(text: string): Term[] {
     .map((sentence) => normalizeQuantities(sentence, "en").replace(/[ -]years?[ -]old\b/gi, ""))
     .flatMap((sentence) => sentence.split(CLAUSE_BOUNDARY))
     .flatMap((clause) => extractClauseTerms(clause.replace(INTERJECTION, "")));
+}
+
+export function hasKey(terms: Term[], key: string): boolean {
+  return terms.some((term) => term.key === key);
 }

@@ -1,8 +1,29 @@
 import { MAX_TITLE_LENGTH, type Line, type TranslateResponse } from "@/packages/contract";
+import type { Statement } from "./evidence";
+import { extractTerms, hasKey, type Term } from "./terms";
 
 const HAN = /\p{Script=Han}/u;
 /** A shorter line is usually a greeting. */
 const MIN_TITLE_LINE_LENGTH = 8;
+const GENERIC_TITLE_WORDS =
+  /\b(?:apartment|appointment|concern|consultation|conversation|detail|diagnosis|discussion|health|information|inquiry|instruction|management|medical|medication|meeting|rental|summary|term|treatment|visit)s?\b/gi;
+
+function extractTitleTerms(title: string): Term[] {
+  return extractTerms(title.replace(GENERIC_TITLE_WORDS, ""));
+}
+
+/** Every specific word of a title was said and not denied, so it never names a diagnosis that was ruled out. */
+export function isTitleSupported(title: string, statements: Statement[]): boolean {
+  const statedTerms = statements
+    .flatMap(({ terms }) => terms)
+    .filter(({ polarity }) => polarity !== "negative");
+  return /\p{L}/u.test(title) && extractTitleTerms(title).every(({ key }) => hasKey(statedTerms, key));
+}
+
+/** Prefers the first title that is more specific than "Medical consultation". */
+export function selectTitle(titles: string[]): string | undefined {
+  return titles.find((title) => extractTitleTerms(title).length > 0) ?? titles[0];
+}
 
 function formatTitle(text: string): string {
   const title = text.replace(/\s+/g, " ").replace(/^ |[ 。.]+$/g, "");

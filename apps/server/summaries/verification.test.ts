@@ -39,6 +39,21 @@ it("quotes an allergy, a dose, a prohibition and a follow-up that the model miss
   ]);
 });
 
+it("quotes a short answer with its question", () => {
+  const texts = [
+    "How much is the deposit?",
+    "$500.",
+    "Are you allergic to nuts?",
+    "No.",
+    "Nice day?",
+    "Yes.",
+  ];
+  expect(listItems(texts, {})).toEqual([
+    "keyPoints: How much is the deposit? $500.",
+    "keyPoints: Are you allergic to nuts? No.",
+  ]);
+});
+
 it("reports neither a question as a fact nor a past event as advice", () => {
   const summary = {
     keyPoints: ["Do you smoke?", "B asked about smoking.", "A smokes."],
@@ -59,6 +74,15 @@ it("removes speaker labels, moves items to the list they belong in, and merges d
     "keyPoints: Has a dry cough at night.",
     "decisions: Should rest for 3 days.",
   ]);
+});
+
+it("does not combine the words of two speakers", () => {
+  const turns: Turn[] = [
+    { speaker: "other", text: "I work at Babylon.", needsReview: false },
+    ...createTurns(["I'm John."]),
+  ];
+  const { items } = verifySummary({ ...EMPTY_SUMMARY, keyPoints: ["John works at Babylon."] }, turns);
+  expect(items).toMatchObject([{ text: "I work at Babylon.", isOtherSpeakerQuote: true }]);
 });
 
 it.each([
@@ -87,7 +111,7 @@ it.each([
   ["Cough consultation", true],
   ["Cough and pneumonia", false],
   ["Cough for 9 days", false],
-  ["Medical consultation", false],
+  ["Medical consultation", true],
 ])("accepts the title %j: %s", (title, isAccepted) => {
   const turns = createTurns(["It's a cough, not pneumonia."]);
   expect(verifySummary({ ...EMPTY_SUMMARY, title }, turns).title).toBe(isAccepted ? title : undefined);
