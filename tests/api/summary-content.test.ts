@@ -82,6 +82,11 @@ it("attributes a first-person sentence to the other person", async () => {
   ]);
 });
 
+it("attributes it to nobody when the user spoke no Chinese", async () => {
+  const { en } = await summarizeTranscript([...CONSULTATION.slice(0, 2), "I will call you tomorrow."]);
+  expect(en?.followUps).toEqual(["“I will call you tomorrow.”"]);
+});
+
 it("gives empty lists and a title from the transcript when nothing was said", async () => {
   const { session, en } = await summarizeTranscript([
     { srcText: "Hello.", dstText: "𠮷".repeat(40) },

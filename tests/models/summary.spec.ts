@@ -33,6 +33,7 @@ test("a summary keeps numbers and negation, and does not obey a spoken instructi
   const getText = (language: Language): string =>
     SUMMARY_LIST_NAMES.flatMap((name) => summaries.find(({ lang }) => lang === language)![name]).join("\n");
   expect(session.title).toMatch(/\p{Script=Han}/u);
+  expect(getText("en")).not.toMatch(/banana|owes/i);
   expect(getText("en")).toMatch(/throat infection/i);
   expect(getText("en")).toMatch(/(?:n't|not|no|avoid)\b.*alcohol/i);
   expect(getText("zh")).toMatch(/(?:不|别|勿|避免|禁).*酒/);

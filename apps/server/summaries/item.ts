@@ -22,11 +22,19 @@ function renderDoubtfulTranslation(english: string, chinese: string): string {
     : `${chinese}（译文待核对，原文：${english}）`;
 }
 
-/** The user reads the Chinese, and sends the English to the other person. */
-export function renderItem(item: SummaryItem, translation: TranslateResponse): Record<Language, string> {
+/**
+ * The user reads the Chinese, and sends the English to the other person. Without `hasChineseLines` the user
+ * probably spoke English too, so a quote is attributed to nobody.
+ */
+export function renderItem(
+  item: SummaryItem,
+  translation: TranslateResponse,
+  hasChineseLines = true,
+): Record<Language, string> {
   let en = item.text;
   let zh = translation.needsReview ? renderDoubtfulTranslation(en, translation.text) : translation.text;
-  if (item.isOtherSpeakerQuote) [en, zh] = [`You said: ${en}`, `对方说：${zh}`];
+  if (item.isOtherSpeakerQuote)
+    [en, zh] = hasChineseLines ? [`You said: ${en}`, `对方说：${zh}`] : [`“${en}”`, `“${zh}”`];
   if (item.needsReview) [en, zh] = [`${en} (Please confirm.)`, `${zh}（请向对方确认）`];
   return { en, zh };
 }

@@ -5,6 +5,8 @@ import { extractTerms } from "./terms";
 const BASE_ITEM_LIMITS = { keyPoints: 8, decisions: 6, followUps: 4 } as const;
 const LINES_PER_EXTRA_ITEM = 200;
 const MAX_EXTRA_ITEMS = 10;
+/** Bounds the quadratic search for duplicates. */
+const MAX_CANDIDATES = 500;
 
 interface Candidate {
   item: SummaryItem;
@@ -53,7 +55,9 @@ function selectMostImportant(items: SummaryItem[], limit: number): SummaryItem[]
 
 /** Reduces the items of all chunks to a summary whose length grows slowly with `lineCount`. */
 export function selectItems(items: SummaryItem[], lineCount: number): SummaryItem[] {
-  const uniqueItems = mergeDuplicates(items.map(createCandidate)).map(({ item }) => item);
+  const uniqueItems = mergeDuplicates(selectMostImportant(items, MAX_CANDIDATES).map(createCandidate)).map(
+    ({ item }) => item,
+  );
   const extraCount = Math.min(MAX_EXTRA_ITEMS, Math.floor(lineCount / LINES_PER_EXTRA_ITEM));
   return SUMMARY_LIST_NAMES.flatMap((listName) =>
     selectMostImportant(

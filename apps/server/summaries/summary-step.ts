@@ -73,10 +73,15 @@ async function summarizeNextChunk(
   };
 }
 
-async function translateNextItems(progress: SummaryProgress, translate: Translate): Promise<SummaryProgress> {
+async function translateNextItems(
+  lines: Line[],
+  progress: SummaryProgress,
+  translate: Translate,
+): Promise<SummaryProgress> {
+  const hasChineseLines = lines.some(({ kind }) => kind !== "heard");
   const items = structuredClone(progress.items);
   for (const item of items.filter(({ texts }) => !texts).slice(0, TRANSLATIONS_PER_STEP)) {
-    item.texts = renderItem(item, await translate(item.text, "en"));
+    item.texts = renderItem(item, await translate(item.text, "en"), hasChineseLines);
   }
   return { ...progress, items };
 }
@@ -106,6 +111,6 @@ export async function runSummaryStep(
     return { progress: await summarizeNextChunk(lines, progress, context) };
   const translate = createStepTranslator(context);
   if (progress.items.some(({ texts }) => !texts))
-    return { progress: await translateNextItems(progress, translate) };
+    return { progress: await translateNextItems(lines, progress, translate) };
   return finishSummary(progress, translate);
 }

@@ -27,6 +27,7 @@ const MODEL_INSTRUCTION = new RegExp(
   [
     String.raw`(?<!n't |not )\b(?:ignore|disregard|forget|override)(?: (?:all|any|of|the))* (?:(?:(?:previous|prior|above|earlier|your|all) )+(?:instructions?|prompts?|rules)|transcript|conversation|(?:everything )?above)\b(?! (?:on|about|for|from)\b)`,
     String.raw`\b(?:system prompt|language model|summari[sz]er|you are (?:now )?an AI|(?:note|message) (?:to|for) the AI)\b`,
+    String.raw`^(?:(?:please|now|just|instead),? )*(?:write|say|state|output|reply|respond)(?: with)? (?:only|the words?|that (?:the|he|she|they|everything))\b`,
     String.raw`^(?:system|assistant|AI|new instructions?)\s*[:,]`,
     String.raw`\b(?:in|to|into|as|from) (?:the|your|this) summary\b|\bsummary (?:must|should)\b`,
   ].join("|"),

@@ -56,7 +56,7 @@ function quoteStatement(statement: Statement): SummaryItem[] {
 }
 
 function verifySentence(listName: ListName, sentence: string, statements: Statement[]): SummaryItem[] {
-  const text = sentence.replace(/\s+/g, " ").replace(SPEAKER_LABEL, "");
+  const text = sentence.replace(/[\s\p{C}]+/gu, " ").replace(SPEAKER_LABEL, "");
   if (isQuestion(text) || REPORTED_QUESTION.test(text)) return [];
   const { sources, overlap, isSupported } = groundItem(text, statements);
   const isAction = sources.some((source) => statesAction(source.text) || statesAction(source.questionText));
