@@ -9,11 +9,14 @@ const MIN_FORCED_HEAD_FRAMES = toFrameCount(4);
 const MIN_FORCED_REST_FRAMES = toFrameCount(1);
 
 /** A shorter sentence stays on one line with the next. */
-const MIN_SENTENCE_FRAMES = toFrameCount(2);
+const MIN_SENTENCE_FRAMES = toFrameCount(1.5);
 /** From this length a comma also counts as a boundary. */
 const LONG_SENTENCE_FRAMES = toFrameCount(7);
 /** Whisper punctuates the end of any audio, so a boundary counts only when this much text follows it. */
 const MIN_REST_LENGTH = 8;
+/** Whisper sometimes puts a period at a hesitation. A split there would part "do not" from its verb. */
+const UNFINISHED_ENDING =
+  /(?:n't|\b(?:not|never|cannot|a|an|the|your|my|of|to|and|or|but|if|is|are|will|would|should|must|can)|[不别没要是])[^\p{L}\p{N}]*$/iu;
 /** Bounds the error of estimating a boundary's time from its position in the text. */
 const SEARCH_RADIUS_FRAMES = toFrameCount(0.7);
 const MATCHED_ENDING_LENGTH = { en: 5, zh: 2 } as const;
@@ -39,12 +42,20 @@ function splitClauses(sentence: string): string[] {
   return sentence.split(/(?<=\p{L}(?:, |，))/u);
 }
 
-function planBoundary(
-  segment: PendingSegment,
-  draft: RecognizedSpan,
-  headText: string,
-  restText: string,
-): Step | undefined {
+/** Returns the index in `text` of each of its consecutive `parts` that can start a line. */
+function findBoundaries(text: string, parts: string[]): number[] {
+  let searchIndex = 0;
+  return parts.flatMap((part) => {
+    const index = text.indexOf(part, searchIndex);
+    searchIndex = index + part.length;
+    const isBoundary =
+      index > 0 && text.length - index >= MIN_REST_LENGTH && !UNFINISHED_ENDING.test(text.slice(0, index));
+    return isBoundary ? index : [];
+  });
+}
+
+function planBoundary(segment: PendingSegment, draft: RecognizedSpan, textIndex: number): Step | undefined {
+  const [headText, restText] = [draft.text.slice(0, textIndex), draft.text.slice(textIndex)];
   const speechIndexes = segment.frames.flatMap((frame, index) =>
     frame.isSpeech && frame.startSample < draft.endSample ? index : [],
   );
@@ -75,17 +86,13 @@ export function planSentenceSplit(segment: PendingSegment): Step | undefined {
   const draft = segment.findDraft();
   if (!draft) return undefined;
   const sentences = splitSentences(draft.text);
-  const parts = segment.frames.length < LONG_SENTENCE_FRAMES ? sentences : sentences.flatMap(splitClauses);
-  const joinParts = (selectedParts: string[]): string =>
-    selectedParts.map((part) => part.trim()).join(draft.language === "en" ? " " : "");
-  const restIndex = parts.findLastIndex(
-    (_, index) => joinParts(parts.slice(index)).length >= MIN_REST_LENGTH,
-  );
-  if (restIndex < 1) return undefined;
-  return planBoundary(
-    segment,
-    draft,
-    joinParts(parts.slice(0, restIndex)),
-    joinParts(parts.slice(restIndex)),
-  );
+  const clauses = segment.frames.length < LONG_SENTENCE_FRAMES ? [] : sentences.flatMap(splitClauses);
+  for (const textIndex of [
+    ...findBoundaries(draft.text, sentences),
+    ...findBoundaries(draft.text, clauses).slice(-1),
+  ]) {
+    const step = planBoundary(segment, draft, textIndex);
+    if (step) return step;
+  }
+  return undefined;
 }

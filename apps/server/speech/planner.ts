@@ -11,15 +11,20 @@ const FIRST_PARTIAL_SAMPLES = 0.45 * SAMPLE_RATE;
 const MIN_PARTIAL_INTERVAL_SAMPLES = 0.28 * SAMPLE_RATE;
 /** A partial's cost grows with the segment, so the interval is at least this fraction of its length. */
 const PARTIAL_INTERVAL_FRACTION = 0.15;
+/** In a monologue only a partial can find the end of a sentence, so draft translations may not hold it up for long. */
+const MONOLOGUE_SAMPLES = 4 * SAMPLE_RATE;
+const MAX_MONOLOGUE_INTERVAL_SAMPLES = 1.3 * SAMPLE_RATE;
 
 function planPartial(segment: PendingSegment): Step {
   const { startSample, endSample } = getSpeechSpan(segment.frames);
   const speechLength = endSample - startSample;
+  const unseenLength = endSample - segment.attemptedEndSample;
   const interval = Math.max(MIN_PARTIAL_INTERVAL_SAMPLES, PARTIAL_INTERVAL_FRACTION * speechLength);
-  const isDue = speechLength >= FIRST_PARTIAL_SAMPLES && endSample - segment.attemptedEndSample >= interval;
+  const isDue = speechLength >= FIRST_PARTIAL_SAMPLES && unseenLength >= interval;
   // In a silence the final may be only a frame away, and a native step cannot be interrupted.
   if (!isDue || segment.countTrailingSilence() > 0) return { type: "wait" };
-  return { type: "recognize", purpose: "partial", frames: segment.frames };
+  const isOptional = speechLength < MONOLOGUE_SAMPLES || unseenLength < MAX_MONOLOGUE_INTERVAL_SAMPLES;
+  return { type: "recognize", purpose: "partial", frames: segment.frames, isOptional };
 }
 
 /**

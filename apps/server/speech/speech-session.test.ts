@@ -168,6 +168,22 @@ describe("overlap of the stages", () => {
     expect(events.find((event) => event.type === "final")!.time).toBeLessThan(4.5);
   });
 
+  test("sentences of a monologue are split even while translations occupy the engines", async () => {
+    const sentence = createWords(10, "Word", 10);
+    const speech = encodeSpeech([sentence, 0.13, sentence, 0.13, sentence]);
+    const { lines } = await streamSpeech(speech, { isTranslating: true });
+    expect(lines).toEqual([sentence, sentence, sentence]);
+  });
+
+  test("a period at a hesitation does not part a negation from its verb", async () => {
+    const parts = [
+      "While you take these pills please do not.",
+      0.13,
+      "Drive a car or use any heavy machines.",
+    ];
+    expect((await streamSpeech(encodeSpeech(parts))).lines).toHaveLength(1);
+  });
+
   test("partial text in a doubtful language is not shown", async () => {
     const speech = encodeSpeech([createWords(6), 1]);
     const recognize: SpeechRecognizer["recognize"] = async (request, job) =>

@@ -6,6 +6,8 @@ export interface RecognizeStep {
   /** `partial` gives draft text and `probe` a language, both with the fast model. `final` uses the accurate one. */
   purpose: "partial" | "probe" | "final";
   frames: readonly Frame[];
+  /** Marks a partial that only refreshes the draft, and so yields to all other live work. */
+  isOptional?: boolean;
 }
 
 interface SplitStep {

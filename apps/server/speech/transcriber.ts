@@ -102,8 +102,8 @@ export class Transcriber {
     this.runningJob = undefined;
   }
 
-  private getPriority({ purpose }: RecognizeStep): JobPriority {
-    if (purpose === "partial") return "partial_recognition";
+  private getPriority({ purpose, isOptional }: RecognizeStep): JobPriority {
+    if (purpose === "partial") return isOptional ? "partial_recognition" : "final_translation";
     // A backlog shares the engines with translations, which it would otherwise hold up for every session.
     return countPendingFrames(this.pendingSegments) > MAX_LIVE_FRAMES
       ? "final_translation"
@@ -115,8 +115,9 @@ export class Transcriber {
     const { startSample, endSample } = getSpeechSpan(step.frames);
     const key = `${step.purpose}:${startSample}:${endSample}`;
     if (this.runningJob?.key === key) return;
+    if (this.runningJob && step.purpose === "partial") return;
     // Queued behind a translation, a partial would describe audio that is out of date by the time it runs.
-    if (step.purpose === "partial" && (this.runningJob || this.dependencies.isTranslating())) return;
+    if (step.isOptional && this.dependencies.isTranslating()) return;
     this.abortJob();
     this.runningJob = { key, controller: new AbortController() };
     if (step.frames === segment.frames) segment.attemptedEndSample = endSample;
