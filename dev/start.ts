@@ -2,7 +2,8 @@ import concurrently from "concurrently";
 import { parseArgs } from "node:util";
 
 const { lan: isLan } = parseArgs({ options: { lan: { type: "boolean" } } }).values;
-const { PORT: apiPort = "3000", APP_PORT: appPort = "8081" } = process.env;
+const apiPort = process.env.PORT ?? "3000";
+const appPort = process.env.APP_PORT ?? "8081";
 
 const { result } = concurrently(
   [

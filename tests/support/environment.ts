@@ -3,7 +3,8 @@ import path from "node:path";
 import which from "which";
 
 // The defaults differ from those of `npm run dev`, so that both can run at once.
-export const { PORT: API_PORT = "3999", APP_PORT = "8999" } = process.env;
+export const API_PORT = process.env.PORT ?? "3999";
+export const APP_PORT = process.env.APP_PORT ?? "8999";
 export const API_URL = `http://127.0.0.1:${API_PORT}`;
 export const APP_URL = `http://127.0.0.1:${APP_PORT}`;
 
