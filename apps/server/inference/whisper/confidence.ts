@@ -9,16 +9,25 @@ const MIN_FLUENT_TOKENS = 6;
 const MIN_FLUENT_LOG_PROBABILITY = -0.5;
 /** A cough or a sneeze that passes for speech is decoded as an English interjection: "Bye!", "Hey". */
 const MAX_INTERJECTION_WORDS = 2;
-const MIN_INTERJECTION_PROBABILITY = 0.135;
+/** Partial audio ends inside a word, and the final text withdraws a wrong draft. */
+const MIN_INTERJECTION_PROBABILITY = { final: 0.115, partial: 0.015 };
+/** Above this probability of English speech, an improbable word is a name or a number. */
+const CLEAR_ENGLISH_PROBABILITY = 0.5;
 /** For the joint probability of the two least probable word tokens. */
-const MIN_CONFIDENCE = 0.12;
+const MIN_CONFIDENCE = 0.15;
+/** U+FFFD is a token that holds part of a Han character. */
+const WORD_TOKEN = /[\p{L}\p{N}\uFFFD]/u;
 
 export function getMean(values: number[]): number {
   return values.reduce((sum, value) => sum + value, 0) / values.length;
 }
 
 /** Whisper writes words for any sound, so its text counts only when the probabilities support it. */
-export function containsSpeech(transcription: Transcription, { decodeTokens }: TokenDecoder): boolean {
+export function containsSpeech(
+  transcription: Transcription,
+  { decodeTokens }: TokenDecoder,
+  isFinal: boolean,
+): boolean {
   const { tokenIds, controlLogProbabilities, annotationProbability, language, isTruncated } = transcription;
   const [firstLogProbability = 0, ...laterLogProbabilities] = transcription.logProbabilities;
   const speechProbability = (1 - Math.exp(controlLogProbabilities.noSpeech)) * (1 - annotationProbability);
@@ -32,18 +41,20 @@ export function containsSpeech(transcription: Transcription, { decodeTokens }: T
       .match(/[\p{Script=Latin}']+|[\p{L}\p{N}]/gu),
   );
   if (language !== "en" || distinctWords.size > MAX_INTERJECTION_WORDS) return true;
-  const wordProbability = Math.exp(controlLogProbabilities.en + firstLogProbability);
-  return speechProbability * wordProbability >= MIN_INTERJECTION_PROBABILITY;
+  const englishProbability = speechProbability * Math.exp(controlLogProbabilities.en);
+  if (englishProbability >= CLEAR_ENGLISH_PROBABILITY) return true;
+  const wordProbability = englishProbability * Math.exp(firstLogProbability);
+  return wordProbability >= MIN_INTERJECTION_PROBABILITY[isFinal ? "final" : "partial"];
 }
 
 /** Uses the least probable tokens because a mean would hide one misheard number in a long sentence. */
 export function hasLowConfidence(transcription: Transcription, { decodeTokens }: TokenDecoder): boolean {
   const { tokenIds, logProbabilities, isTruncated } = transcription;
-  const [lowest = 0, secondLowest = 0] = tokenIds
-    // U+FFFD is a token that holds part of a Han character.
-    .flatMap((tokenId, index) =>
-      /[\p{L}\p{N}\uFFFD]/u.test(decodeTokens([tokenId])) ? logProbabilities[index]! : [],
-    )
+  const [firstProbability = 1, ...laterProbabilities] = logProbabilities.map(Math.exp);
+  // The first token also chooses between two spellings: letter case, or Simplified and Traditional.
+  const probabilities = [Math.min(2 * firstProbability, 1), ...laterProbabilities];
+  const [lowest = 1, secondLowest = 1] = tokenIds
+    .flatMap((tokenId, index) => (WORD_TOKEN.test(decodeTokens([tokenId])) ? probabilities[index]! : []))
     .sort((first, second) => first - second);
-  return isTruncated || Math.exp(lowest + secondLowest) < MIN_CONFIDENCE;
+  return isTruncated || lowest * secondLowest < MIN_CONFIDENCE;
 }

@@ -18,14 +18,14 @@ export interface Sequence {
   isTruncated: boolean;
 }
 
-// A speculated token costs about a quarter of a pass and is wasted after a mismatch, so the
+// A speculated token costs a fraction of a pass and is wasted after a mismatch, so the
 // length of a speculation follows the length of the previous match.
 export const INITIAL_SPECULATION_LENGTH = 8;
 const MAX_SPECULATION_LENGTH = 24;
 
 function selectToken(node: TokenNode, vocabulary: SearchOptions["vocabulary"]): ScoredToken {
   const { candidates } = node.prediction!;
-  const allowedToken = candidates.find(({ tokenId }) => vocabulary.isTokenAllowed(tokenId, node.tokenId));
+  const allowedToken = candidates.find(({ tokenId }) => vocabulary.isTokenAllowed(tokenId));
   return allowedToken ?? { ...candidates.at(-1)!, tokenId: vocabulary.endTokenId };
 }
 

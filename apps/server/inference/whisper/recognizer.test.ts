@@ -156,9 +156,16 @@ describe("noise", () => {
 
   it.each<Script>([
     { en: "No.", controlProbabilities: { en: 0.5, noSpeech: 0.1 }, tokenProbabilities: { N: 0.45 } },
+    { en: "Xanax.", tokenProbabilities: { X: 0.05 } },
     { en: "Sign here, please.", annotationProbability: 0.8, tokenProbabilities: { S: 0.15 } },
   ])("keeps $en spoken over noise", async (script) => {
     expect(await recognizeScripts([script])).toMatchObject({ text: script.en });
+  });
+
+  it("keeps a doubtful first word in partial text only", async () => {
+    const script = { en: "Let me", controlProbabilities: { en: 0.4 }, tokenProbabilities: { L: 0.1 } };
+    expect(await recognizeScripts([script], { isFinal: false })).toMatchObject({ text: "Let me" });
+    expect(await recognizeScripts([script])).toMatchObject({ text: "" });
   });
 });
 

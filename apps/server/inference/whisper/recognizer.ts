@@ -24,10 +24,10 @@ const RETRY_PADDING: Padding = { denseFrameCount: 100, sparseFrameCount: 200 };
 const BASE_TOKEN_LIMIT = 12;
 const MAX_TOKENS_PER_SECOND = 12;
 
-function toRecognition(transcription: Transcription, vocabulary: Vocabulary): Recognition {
+function toRecognition(transcription: Transcription, vocabulary: Vocabulary, isFinal: boolean): Recognition {
   const { tokenIds, isTruncated, controlLogProbabilities } = transcription;
   const rawText = vocabulary.decodeTokens(isTruncated ? removeTrailingLoop(tokenIds) : tokenIds);
-  const text = containsSpeech(transcription, vocabulary) ? cleanTranscript(rawText) : "";
+  const text = containsSpeech(transcription, vocabulary, isFinal) ? cleanTranscript(rawText) : "";
   // A Mandarin accent can select the Chinese language token and still be written in English.
   const language = /\p{Letter}/u.test(text) ? detectLanguage(text) : transcription.language;
   const logOdds = controlLogProbabilities[language] - controlLogProbabilities[getTargetLanguage(language)];
@@ -53,14 +53,14 @@ export async function recognizeSpeech(
     ...options,
     shouldTruncate: (tokenIds) => tokenIds.length >= tokenLimit || findTrailingLoop(tokenIds) !== undefined,
   });
-  if (isFinal && transcription.isTruncated && containsSpeech(transcription, vocabulary)) {
+  if (isFinal && transcription.isTruncated && containsSpeech(transcription, vocabulary, isFinal)) {
     // A spoken repetition ends by itself and a loop does not, so only the token limit stops the retry.
     transcription = await transcribeAudio(await model.encodeAudio(samples, RETRY_PADDING, job), {
       ...options,
       shouldTruncate: (tokenIds) => tokenIds.length >= tokenLimit,
     });
   }
-  return toRecognition(transcription, vocabulary);
+  return toRecognition(transcription, vocabulary, isFinal);
 }
 
 export async function loadWhisperRecognizer(options: WhisperOptions): Promise<SpeechRecognizer<JobContext>> {

@@ -13,8 +13,6 @@ const generationConfigSchema = z.object({
 });
 
 const UNSUPPORTED_LETTER = /(?![\p{Script=Latin}\p{Script=Han}])\p{Letter}/u;
-/** Whisper suppresses these against speaker labels, which would also turn 9:30 into 9.30. */
-const NUMBER_SEPARATORS = new Set([":", "/"]);
 
 export interface Vocabulary {
   startTokenId: number;
@@ -26,7 +24,7 @@ export interface Vocabulary {
   encodeText(text: string): number[];
   decodeTokens(tokenIds: number[]): string;
   /** False for control tokens, the brackets of sound annotations, and scripts other than Latin and Han. */
-  isTokenAllowed(tokenId: number, previousTokenId: number): boolean;
+  isTokenAllowed(tokenId: number): boolean;
 }
 
 export async function loadVocabulary(modelDirectory: string): Promise<Vocabulary> {
@@ -47,11 +45,9 @@ export async function loadVocabulary(modelDirectory: string): Promise<Vocabulary
     taskTokenIds: [config.task_to_id.transcribe, config.no_timestamps_token_id],
     encodeText: (text) => tokenizer.encode(text, { add_special_tokens: false }),
     decodeTokens,
-    isTokenAllowed(tokenId, previousTokenId) {
+    isTokenAllowed(tokenId) {
       if (tokenId >= config.eos_token_id) return tokenId === config.eos_token_id;
-      const text = decodeTokens([tokenId]);
-      if (NUMBER_SEPARATORS.has(text)) return /\d$/.test(decodeTokens([previousTokenId]));
-      return !suppressedTokenIds.has(tokenId) && !UNSUPPORTED_LETTER.test(text);
+      return !suppressedTokenIds.has(tokenId) && !UNSUPPORTED_LETTER.test(decodeTokens([tokenId]));
     },
   };
 }
