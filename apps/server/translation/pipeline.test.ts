@@ -42,6 +42,7 @@ test.each([
   ["我十一点半到。", "I will arrive at 11:30 p.m.", "I will arrive at 11:30."],
   ["我周四来。", "I will come on Wednesday.", "I will come on Thursday."],
   ["我后天能到。", "I can arrive tomorrow.", "I can arrive the day after tomorrow."],
+  ["周五上午十点可以。", "10am Friday", "10am Friday is fine."],
   ["It ends in June.", "七月结束。", "6月结束。"],
   ["电话是四一五五五五零幺零零。", "The number is 415-555-010.", "The number is 4155550100."],
   ["Go to room 12B.", "去12D房间。", "去12B房间。"],

@@ -17,6 +17,9 @@ const RELATIVE_DAY = new RegExp(
   "gi",
 );
 
+const BARE_TIME =
+  /^(?:[\d:., ]|(?:[ap]\.?m|o'clock|st|nd|rd|th|at|on|in|the|this|next|tomorrow|tonight|morning|afternoon|evening|week|[a-z]+day)\b)+$/i;
+
 /** 几百块 has no value to attach a unit to, and is no more in yuan than 500块 is. */
 const repairVagueAmount: Repair = (source, target) => {
   const text = target.text.replace(
@@ -41,6 +44,12 @@ const repairRelativeDay: Repair = (source, target) => {
     : undefined;
 };
 
+/** 周五十点可以 accepts a time, and a small model returns only the time. */
+const repairAcceptance: Repair = (source, target) =>
+  /^[^不，]+(?:可以|[都也就点]行|没问题)的?[。！]?$/.test(source.text) && BARE_TIME.test(target.text)
+    ? target.text.replace(/(?:(?<![ap]\.m)\.)?$/, " is fine.")
+    : undefined;
+
 const repairCode: Repair = (source, target) => {
   const missingCodes = findMissingCodes(source.text, target.text);
   const extraCodes = findMissingCodes(target.text, source.text);
@@ -60,6 +69,7 @@ const REPAIRS = [
   repairUnit,
   repairVagueAmount,
   repairRelativeDay,
+  repairAcceptance,
   repairQuestionMark,
 ];
 

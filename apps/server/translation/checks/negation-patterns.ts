@@ -75,7 +75,7 @@ export const NEGATION_PARAPHRASES: [negatedPhrase: RegExp, paraphrase: RegExp][]
   ],
   [/[别要]忘/, /remember/i],
   [/不太?(?:好|容易)/, /\b(?:bad|poor|hard|difficult)/i],
-  [/不(?:[着下动清了起]|[过上]来?气)/, /trouble|hard|difficult|short(?:ness)? of|out of breath|too \w+/i],
+  [/不(?:[着下动清了起畅]|[过上]来?气)/, /trouble|hard|difficult|short(?:ness)? of|out of breath|too \w+/i],
   [/不(?:同意|赞成|支持)/, /against/i],
   [/不一样/, /differ/i],
   [/不对/, /wrong/i],
