@@ -1,4 +1,4 @@
-import { expect, test } from "vitest";
+import { test } from "vitest";
 import { startScopedServer } from "../support/scoped-server";
 
 test("/health needs no token, and answers 200 exactly when the caption engines are ready", async () => {

@@ -41,6 +41,8 @@ export async function loadKokoroSynthesizer(
   });
   const kokoro = new KokoroTTS(model, tokenizer);
   const phonemizer = new Phonemizer(model, tokenizer);
+  // eSpeak NG initializes on its first use, which would delay the first sound.
+  await phonemizer.getPhonemes("Hello.", "v1");
   return {
     async synthesize({ text, voiceId }, job) {
       const clips: Float32Array[] = [];
