@@ -90,7 +90,7 @@ function isCriticalValue({ quantity }: Term): boolean {
 /** `sourceText` is the sentence that `text` reports, preceded by the question that it answers. */
 export function rateImportance(text: string, sourceText: string): number {
   if (WARNING.test(text)) return IMPORTANCE.critical;
-  if (FORMALITY.test(sourceText) && !statesAction(text)) return IMPORTANCE.formality;
+  if (FORMALITY.test(sourceText) && (text.includes("?") || !statesAction(text))) return IMPORTANCE.formality;
   const terms = extractTerms(text);
   if (OPENING_QUESTION.test(sourceText) || terms.some(isCriticalValue)) return IMPORTANCE.critical;
 

@@ -3,6 +3,7 @@ import { classifySentence, IMPORTANCE, rateImportance, statesAction } from "./cu
 import { extractStatements, isQuestion, type Statement } from "./evidence";
 import { groundItem } from "./grounding";
 import type { SummaryItem } from "./item";
+import { hasInnerSpeakerLabel, removeSpeakerLabel, replaceSpeakerLabel } from "./speaker-label";
 import { extractTerms } from "./terms";
 import { isTitleSupported } from "./title";
 import { capitalizeSentence, type Turn } from "./transcript";
@@ -16,9 +17,6 @@ const FIRST_PERSON = /\b(?:I|[Mm]y|me|[Ww]e|[Oo]ur)\b/;
 const FRAGMENT =
   /^(?:I think )?that's the\b|^if not\b|^(?:about|for|since)(?: \S+){1,4}$|^(?:\S+ ){1,8}(?<!with )that(?: first)?\.$/i;
 const REPORTED_QUESTION = /\b(?:asks|asked|asking|inquired|wants? to know)\b/i;
-/** The prompt's speaker labels mean nothing to the reader. */
-const SPEAKER_LABEL =
-  /^[AB](?::|'s)? (?!few|little|lot|bit|couple|day|week|month|year|quarter|half|hundred|thousand)(?:\w+ [AB] to )?/;
 const LEADING_CONNECTIVES =
   /^(?:(?:and|so|but|well|yeah|yep|ok|okay|alright|right|now|actually|basically)\b[,!]? |(?:yes|no), )+/i;
 
@@ -56,18 +54,20 @@ function quoteStatement(statement: Statement): SummaryItem[] {
 }
 
 function verifySentence(listName: ListName, sentence: string, statements: Statement[]): SummaryItem[] {
-  const text = sentence.replace(/[\s\p{C}]+/gu, " ").replace(SPEAKER_LABEL, "");
-  if (isQuestion(text) || REPORTED_QUESTION.test(text)) return [];
-  const { sources, overlap, isSupported } = groundItem(text, statements);
-  const isAction = sources.some((source) => statesAction(source.text) || statesAction(source.questionText));
+  const claim = removeSpeakerLabel(sentence);
+  const { sources, overlap, isSupported } = groundItem(claim, statements);
+  const [source] = sources;
+  if (!source || isQuestion(claim) || REPORTED_QUESTION.test(claim)) return [];
+
   // "I took Nurofen" has every word of "Take Nurofen", but nobody advised it.
-  if (!isSupported || (statesAction(text) && !isAction))
-    return overlap >= MIN_QUOTE_OVERLAP ? quoteStatement(sources[0]!) : [];
-  const item = createItem(
-    isAction && listName !== "keyPoints" ? listName : classifySentence(text),
-    text,
-    sources,
-  );
+  const isInventedAction =
+    statesAction(claim) && !statesAction(source.text) && !statesAction(source.questionText);
+  if (!isSupported || isInventedAction || hasInnerSpeakerLabel(claim, source.text)) {
+    return overlap >= MIN_QUOTE_OVERLAP ? quoteStatement(source) : [];
+  }
+  const text = replaceSpeakerLabel(sentence, source.speaker);
+  const keepsList = listName !== "keyPoints" && statesAction(source.text);
+  const item = createItem(keepsList ? listName : classifySentence(text), text, sources);
   // The model's choice of a detail counts as much as a cue phrase.
   return [item.importance === IMPORTANCE.detail ? { ...item, importance: IMPORTANCE.circumstance } : item];
 }
@@ -80,7 +80,7 @@ export function verifySummary(
   const statements = extractStatements(turns);
   const items = SUMMARY_LIST_NAMES.flatMap((listName) =>
     summary[listName]
-      .flatMap(splitSentences)
+      .flatMap((text) => splitSentences(text.replace(/[\s\p{C}]+/gu, " ")))
       .flatMap((sentence) => verifySentence(listName, sentence, statements)),
   );
   const quotes = statements
