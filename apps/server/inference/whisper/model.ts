@@ -64,7 +64,7 @@ function readPrediction(outputs: Tensors, row: number): Prediction {
 
 export async function loadWhisperModel(
   modelDirectory: string,
-  vocabulary: Vocabulary,
+  vocabulary: Pick<Vocabulary, "languageTokenIds" | "noSpeechTokenId">,
   threadCount: number,
 ): Promise<WhisperModel> {
   const config = await readWhisperConfig(modelDirectory);

@@ -67,8 +67,16 @@ export async function loadWhisperRecognizer(options: WhisperOptions): Promise<Sp
   const vocabulary = await loadVocabulary(options.finalModelDirectory);
   const finalModel = await loadWhisperModel(options.finalModelDirectory, vocabulary, options.threadCount);
   const partialModel = await loadWhisperModel(options.partialModelDirectory, vocabulary, options.threadCount);
-  return {
+  const recognizer: SpeechRecognizer<JobContext> = {
     recognize: (request, job) =>
       recognizeSpeech(request.isFinal ? finalModel : partialModel, vocabulary, request, job),
   };
+  // The first run allocates the runtime's buffers, which would otherwise delay the first caption.
+  for (const isFinal of [true, false]) {
+    await recognizer.recognize(
+      { samples: new Float32Array(SAMPLE_RATE), isFinal },
+      { checkpoint: async () => {} },
+    );
+  }
+  return recognizer;
 }

@@ -1,6 +1,6 @@
 import { randomUUID } from "node:crypto";
-import { existsSync } from "node:fs";
-import { rename, rm, writeFile } from "node:fs/promises";
+import { existsSync, statSync } from "node:fs";
+import { readdir, rename, rm, writeFile } from "node:fs/promises";
 import path from "node:path";
 import { addDecoder } from "./decoder-graph";
 import { LAYERS_PER_STAGE, addEncoderStage } from "./encoder-graph";
@@ -11,6 +11,8 @@ import type { WhisperConfig } from "../model-config";
 
 /** Part of each cached file's name. Increment it with every change to the generated graphs. */
 const GRAPH_VERSION = 3;
+/** A younger temporary file may belong to a running process. */
+const MAX_WRITE_DURATION_MS = 600_000;
 
 export interface GraphPaths {
   encoderStagePaths: string[];
@@ -28,6 +30,15 @@ async function writeFileAtomically(filePath: string, data: Uint8Array): Promise<
   }
 }
 
+async function removeInterruptedWrites(modelDirectory: string): Promise<void> {
+  const fileNames = await readdir(modelDirectory);
+  for (const fileName of fileNames.filter((name) => /\.onnx\..+\.tmp$/.test(name))) {
+    const filePath = path.join(modelDirectory, fileName);
+    const stats = statSync(filePath, { throwIfNoEntry: false });
+    if (stats && Date.now() - stats.mtimeMs > MAX_WRITE_DURATION_MS) await rm(filePath, { force: true });
+  }
+}
+
 /** Builds the graphs that `modelDirectory` lacks from its model.safetensors. */
 export async function ensureGraphs(modelDirectory: string, config: WhisperConfig): Promise<GraphPaths> {
   async function ensureGraph(name: string, addNodes: (context: GraphContext) => void): Promise<string> {
@@ -41,6 +52,7 @@ export async function ensureGraphs(modelDirectory: string, config: WhisperConfig
     return graphPath;
   }
 
+  await removeInterruptedWrites(modelDirectory);
   const encoderStagePaths: string[] = [];
   for (let index = 0; index * LAYERS_PER_STAGE < config.encoderLayerCount; index++) {
     encoderStagePaths.push(
