@@ -1,5 +1,5 @@
 import { splitSentences } from "@/packages/contract";
-import { findQuietestIndex, getSpeechRange, getSpeechSpan, toFrameCount } from "./frames";
+import { findQuietestIndex, getSpeechRange, toFrameCount, type Frame } from "./frames";
 import type { PendingSegment, RecognizedSpan } from "./pending-segment";
 import type { Step } from "./steps";
 
@@ -17,9 +17,9 @@ const MIN_REST_LENGTH = 8;
 /** Whisper sometimes puts a period at a hesitation. A split there would part "do not" from its verb. */
 const UNFINISHED_ENDING =
   /(?:n't|\b(?:not|never|cannot|a|an|the|your|my|of|to|and|or|but|if|is|are|will|would|should|must|can)|[不别没要是])[^\p{L}\p{N}]*$/iu;
-/** Bounds the error of estimating a boundary's time from its position in the text. */
-const SEARCH_RADIUS_FRAMES = toFrameCount(0.7);
-const MATCHED_ENDING_LENGTH = { en: 5, zh: 2 } as const;
+/** Range around a boundary's estimated time. Estimates are early, because a partial completes the word that it cuts. */
+const SEARCH_FRAMES = { before: toFrameCount(0.45), after: toFrameCount(0.65) };
+const MATCHED_LETTER_COUNT = { en: 4, zh: 2 } as const;
 
 /** Splits a segment that has reached the length limit at its quietest point. */
 export function planLengthSplit(segment: PendingSegment): Step | undefined {
@@ -54,33 +54,67 @@ function findBoundaries(text: string, parts: string[]): number[] {
   });
 }
 
-function planBoundary(segment: PendingSegment, draft: RecognizedSpan, textIndex: number): Step | undefined {
-  const [headText, restText] = [draft.text.slice(0, textIndex), draft.text.slice(textIndex)];
-  const speechIndexes = segment.frames.flatMap((frame, index) =>
-    frame.isSpeech && frame.startSample < draft.endSample ? index : [],
-  );
-  const headFrameCount = Math.floor(
-    (speechIndexes.length * estimateSpokenLength(headText)) / estimateSpokenLength(draft.text),
-  );
-  const estimatedIndex = speechIndexes[headFrameCount];
-  if (estimatedIndex === undefined || headFrameCount < MIN_SENTENCE_FRAMES) return undefined;
-  const frameIndex = findQuietestIndex(segment.frames, {
-    start: estimatedIndex - SEARCH_RADIUS_FRAMES,
-    end: Math.min(estimatedIndex + SEARCH_RADIUS_FRAMES, speechIndexes.at(-1)!),
-  });
+/** Whisper gives no timestamps here, so this interpolates between the results just shorter and longer than `headText`. */
+function estimateEndSample(segment: PendingSegment, draft: RecognizedSpan, headText: string): number {
+  const headLength = estimateSpokenLength(headText);
+  const results = segment.listPrefixResults(segment.frames).filter((result) => result.text !== "");
+  const longer = results.findLast((result) => estimateSpokenLength(result.text) > headLength) ?? draft;
+  const shorter = results.find((result) => result.endSample < longer.endSample) ?? {
+    text: "",
+    endSample: draft.startSample,
+  };
+  const shorterLength = estimateSpokenLength(shorter.text);
+  const fraction = (headLength - shorterLength) / (estimateSpokenLength(longer.text) - shorterLength);
+  return shorter.endSample + fraction * (longer.endSample - shorter.endSample);
+}
 
-  const headFrames = segment.frames.slice(0, frameIndex);
+/** Whisper silently drops a stray word after a sentence, so the start of the rest is verified as well as the head's end. */
+function planVerifiedSplit(
+  segment: PendingSegment,
+  draftFrames: Frame[],
+  frameIndex: number,
+  expected: { headEnd: string; restStart: string },
+): Step | undefined {
+  const restFrames = draftFrames.slice(frameIndex);
+  const rest = segment.findResult(restFrames);
+  if (!rest) return { type: "recognize", purpose: "probe", frames: restFrames };
+  if (!extractLetters(rest.text).startsWith(expected.restStart)) return undefined;
+
+  const headFrames = draftFrames.slice(0, frameIndex);
   const head = segment.findFinalResult(headFrames);
   if (!head) return { type: "recognize", purpose: "final", frames: headFrames };
-  const expectedEnding = extractLetters(headText).slice(-MATCHED_ENDING_LENGTH[draft.language]);
-  if (!extractLetters(head.text).endsWith(expectedEnding)) return undefined;
-  const { startSample } = getSpeechSpan(segment.frames.slice(frameIndex));
-  return { type: "split", frameIndex, restDraft: { ...draft, startSample, text: restText, isFinal: false } };
+  return extractLetters(head.text).endsWith(expected.headEnd) ? { type: "split", frameIndex } : undefined;
+}
+
+function planBoundary(segment: PendingSegment, draft: RecognizedSpan, textIndex: number): Step | undefined {
+  const headText = draft.text.slice(0, textIndex);
+  const draftFrames = segment.frames.filter((frame) => frame.startSample < draft.endSample);
+  const endSample = estimateEndSample(segment, draft, headText);
+  const estimatedIndex = draftFrames.findIndex((frame) => frame.startSample >= endSample);
+  if (estimatedIndex - getSpeechRange(draftFrames).start < MIN_SENTENCE_FRAMES) return undefined;
+
+  const matchedLength = MATCHED_LETTER_COUNT[draft.language];
+  const expected = {
+    headEnd: extractLetters(headText).slice(-matchedLength),
+    restStart: extractLetters(draft.text.slice(textIndex)).slice(0, matchedLength),
+  };
+  const start = estimatedIndex - SEARCH_FRAMES.before;
+  const end = Math.min(estimatedIndex + SEARCH_FRAMES.after, draftFrames.length - 1);
+  // The quietest point overall, then the quietest one on the other side of the estimate.
+  for (const range of [
+    { start, end },
+    { start, end: estimatedIndex },
+    { start: estimatedIndex, end },
+  ]) {
+    const step = planVerifiedSplit(segment, draftFrames, findQuietestIndex(draftFrames, range), expected);
+    if (step) return step;
+  }
+  return undefined;
 }
 
 /**
  * Finalises finished sentences while the speaker continues, so that only the last one remains to be recognized
- * and translated at the end. The split is made only if the accurate model hears the sentence end exactly there.
+ * and translated at the end.
  */
 export function planSentenceSplit(segment: PendingSegment): Step | undefined {
   const draft = segment.findDraft();

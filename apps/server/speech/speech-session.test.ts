@@ -175,6 +175,21 @@ describe("overlap of the stages", () => {
     expect(lines).toEqual([sentence, sentence, sentence]);
   });
 
+  test("no word is lost when the quietest point follows the first word of the next sentence", async () => {
+    const speech = encodeSpeech([
+      "These pills can make you feel very sleepy. Don't",
+      0.13,
+      "drive a car this week.",
+    ]);
+    const recognize: SpeechRecognizer["recognize"] = async (request, job) => {
+      const recognition = await speech.recognizer.recognize(request, job);
+      return { ...recognition, text: recognition.text.replace(/ Don't$/, "") };
+    };
+    expect((await streamSpeech(speech, { recognizer: { recognize } })).lines.join(" ")).toBe(
+      speech.words.join(" "),
+    );
+  });
+
   test("a period at a hesitation does not part a negation from its verb", async () => {
     const parts = [
       "While you take these pills please do not.",

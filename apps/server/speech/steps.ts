@@ -13,8 +13,6 @@ export interface RecognizeStep {
 interface SplitStep {
   type: "split";
   frameIndex: number;
-  /** The part of the current draft that belongs to the new segment. */
-  restDraft?: RecognizedSpan;
 }
 
 /** The next action for a pending segment. `wait` means that the decision needs more audio. */

@@ -86,7 +86,6 @@ export class Transcriber {
       if (step.type === "recognize" || step.type === "wait") break;
       this.abortJob();
       if (step.type === "split") {
-        if (step.restDraft) segment.addResult(step.restDraft);
         this.pendingSegments.splice(1, 0, segment.splitAt(step.frameIndex));
       } else {
         const finalSegment = describeSegment(segment, this.nextIndex++, step.result);
