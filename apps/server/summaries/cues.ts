@@ -19,11 +19,11 @@ const CLAUSE_START = String.raw`(?<=^|, |\b(?:and|but|then|so|just|please) )`;
 const IMPERATIVE = compilePhrases(
   `${CLAUSE_START}(?:don't|do not|apply|ask|avoid|book|bring|buy|call|check|come|consider|consult|contact|continue)`,
   `${CLAUSE_START}(?:drink|eat|email|fill|follow|get|give|go|keep|make|monitor|pay|read|rest|return|ring|schedule)`,
-  `${CLAUSE_START}(?:see|seek|send|sign|start|stay|stop|take|try|use|visit|wait)`,
+  `${CLAUSE_START}(?:see|seek|send|sign|start|stay|stop|take(?! care)|try|use|visit|wait)`,
 );
 const COMMITMENT = compilePhrases(
-  String.raw`\w+'ll|will|won't|should\w*|must\w*|needs?|ha(?:ve|s) to|going to|gonna|let's|please|I'd`,
-  String.raw`(?:you|we|I) (?:can|could|would)(?!'t| see| think| hear| remember)|due(?! to)|agree\w*|decide\w*|booked|scheduled`,
+  String.raw`(?:I|we|you|they|he|she)'ll|will|won't|should\w*|must\w*|needs?|ha(?:ve|s) to|going to|gonna|let's|please|I'd`,
+  String.raw`(?:we|I) would|(?:you|we|I) (?:can|could)(?!'t| see| think| hear| remember)|due(?! to)|agree\w*|decide\w*|booked|scheduled`,
   "appointment (?:is|on|at|in)|see you (?:in|on|at|next|tomorrow)",
 );
 const ADVICE = compilePhrases(
@@ -54,7 +54,7 @@ const CIRCUMSTANCE = compilePhrases(
   String.raw`you(?:'ve)? (?:mentioned|been saying)|it says`,
 );
 const FORMALITY = compilePhrases(
-  String.raw`date of birth|born|name(?:'s| is)|hear (?:you|me)|private (?:place|and quiet)|nice to (?:see|meet)|welcome to|I'm (?:Dr|doctor)`,
+  String.raw`date of birth|born|name(?:'s| is)|hear (?:you|me)|private (?:place|and quiet)|nice to (?:see|meet)|full name|take care(?! of)|welcome to|I'm (?:Dr|doctor)`,
 );
 const CONDITION = compilePhrases("if|unless|until|in case|as long as|provided");
 const CRITICAL_UNIT_KINDS = new Set([

@@ -16,11 +16,12 @@ export interface Statement extends Turn {
 }
 
 const QUESTION =
-  /\?\W*$|^(?:(?:do|did|have|are|were|can|could|would|will) (?:you|i|we|they)|(?:is|was|does|has) (?:it|that|this|there|he|she))\b/i;
+  /\?\W*$|^(?:(?:(?:and|so) )?(?:tell|talk to) me (?:about|more|what|how|you)|(?:do|did|have|are|were|can|could|would|will) (?:you|i|we|they)|(?:is|was|does|has) (?:it|that|this|there|he|she))\b/i;
 const OPEN_QUESTION =
   /(?:^|,|\b(?:and|so|but|me))\s*(?:what|when|where\w*|which|who|why|how)\b(?! (?:you|about)\b)/i;
 const DENIAL =
   /^(?:no|nope|nah|not|nothing|none|never|(?:i|it|we|he|she) (?:\w+n't|\w+ not)(?=\W*$| think so))\b(?! (?:sure|problem|worries|idea)\b)/i;
+const EXCEPTION = /\b(?:just|only|except|apart from)\b/i;
 const CONFIRMATION =
   /^(?:yes|yeah|yep|sure|ok|okay|fine|correct|exactly|of course|no problem|mm-?hmm|uh-huh|(?:that's )?right|that(?:'s fine| works)|a (?:little|bit)|(?:i|it|we) (?:am|is|do|does|did|have|has|can|will)(?=\W*$|,))\b/i;
 const CORRECTION =
@@ -37,7 +38,7 @@ function createStatement(sentence: Turn, questions: string[]): Statement {
   const openQuestions = questions.filter((question) => OPEN_QUESTION.test(question));
   const closedQuestions = questions.filter((question) => !OPEN_QUESTION.test(question));
   const terms = extractTerms(text);
-  if (DENIAL.test(text)) {
+  if (DENIAL.test(text) && !EXCEPTION.test(text)) {
     terms.push(
       ...closedQuestions.flatMap(extractTerms).map((term): Term => ({ ...term, polarity: "negative" })),
     );
@@ -68,18 +69,23 @@ function applyCorrection(statements: Statement[], correction: Statement): void {
   statement.isCorrected = true;
 }
 
-/** Splits `turns` into sentences, and rejoins a condition with the "Or…" or "Then…" that follows a pause. */
+/** True for the "Or…" or "Then…" of a condition, and for the exception in "No. Just painkillers." */
+function isContinuation(sentence: string, previousSentence: string): boolean {
+  if (isQuestion(sentence) || isQuestion(previousSentence)) return false;
+  return (
+    (/^(?:Or|Then)\b/.test(sentence) && statesCondition(previousSentence)) ||
+    (/^(?:Just|Only|But)\b/.test(sentence) && DENIAL.test(previousSentence)) ||
+    /^(?:Unless|Except|Apart from|(?:But )?only if|But not)\b/i.test(sentence)
+  );
+}
+
+/** Splits `turns` into sentences, and rejoins those that mean something else apart. */
 function splitTurns(turns: Turn[]): (Turn & { isTurnStart: boolean })[] {
   const sentences: ReturnType<typeof splitTurns> = [];
   for (const turn of turns) {
     for (const [index, text] of splitSentences(turn.text).entries()) {
       const previous = sentences.at(-1);
-      if (
-        previous?.speaker === turn.speaker &&
-        /^(?:Or|Then)\b.*[^?]$/.test(text) &&
-        statesCondition(previous.text) &&
-        !isQuestion(previous.text)
-      ) {
+      if (previous?.speaker === turn.speaker && isContinuation(text, previous.text)) {
         previous.text = `${previous.text.replace(/\.$/, ",")} ${text[0]!.toLowerCase()}${text.slice(1)}`;
         previous.needsReview ||= turn.needsReview;
       } else {

@@ -32,6 +32,8 @@ const CASES = [
   ["a moved negation", "Take paracetamol, not ibuprofen.", "Take paracetamol instead of ibuprofen.", "Take ibuprofen, not paracetamol."],
   ["a negation in another clause", "No, it's a dry cough but there's no fever.", "The cough is dry.", "There is a fever."],
   ["a denied question", "Any fever or rash? | No.", "No fever or rash.", "The patient has a fever."],
+  ["a denial with an exception", "Any medication? | No. Just painkillers.", "Uses painkillers.", "No medication."],
+  ["a condition after a pause", "Take the codeine. | But only if it hurts.", "Take codeine only if it hurts.", "Take the codeine."],
   ["a confirmed question", "Do you smoke? | Yes.", "The patient smokes.", "The patient doesn't smoke."],
   ["a confirmed negative question", "No fever? | That's right.", "No fever.", "The patient has a fever."],
   ["an unanswered question", "Do you have diabetes? | Do you have asthma? | Yes.", "The patient has asthma.", "The patient has diabetes."],

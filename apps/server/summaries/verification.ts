@@ -15,7 +15,8 @@ const MAX_QUOTE_LENGTH = 320;
 const FIRST_PERSON = /\b(?:I|[Mm]y|me|[Ww]e|[Oo]ur)\b/;
 /** A sentence that means nothing without the one before it. */
 const FRAGMENT =
-  /^(?:I think )?that's the\b|^if not\b|^(?:about|for|since)(?: \S+){1,4}$|^(?:\S+ ){1,8}(?<!with )that(?: first)?\.$/i;
+  /^(?:I think )?that's the\b|^if not\b|^(?:about|for|like|since)(?!.*\b(?:I|you|is|take)\b)(?: \S+){1,8}$|^(?:\S+ ){1,8}(?<!with )that(?: first)?\.$/i;
+const COPIED_ROW = /^[AB]:/;
 const REPORTED_QUESTION = /\b(?:asks|asked|asking|inquired|wants? to know)\b/i;
 const LEADING_CONNECTIVES =
   /^(?:(?:and|so|but|well|yeah|yep|ok|okay|alright|right|now|actually|basically)\b[,!]? |(?:yes|no), )+/i;
@@ -62,7 +63,12 @@ function verifySentence(listName: ListName, sentence: string, statements: Statem
   // "I took Nurofen" has every word of "Take Nurofen", but nobody advised it.
   const isInventedAction =
     statesAction(claim) && !statesAction(source.text) && !statesAction(source.questionText);
-  if (!isSupported || isInventedAction || hasInnerSpeakerLabel(claim, source.text)) {
+  if (
+    !isSupported ||
+    isInventedAction ||
+    COPIED_ROW.test(sentence) ||
+    hasInnerSpeakerLabel(claim, source.text)
+  ) {
     return overlap >= MIN_QUOTE_OVERLAP ? quoteStatement(source) : [];
   }
   const text = replaceSpeakerLabel(sentence, source.speaker);
