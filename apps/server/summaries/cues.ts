@@ -42,7 +42,7 @@ const FOLLOW_UP = compilePhrases(
 );
 const WARNING = compilePhrases(
   String.raw`allerg(?:ic|y) to|have (?:an? )?(?:\w+ )?allergy|mustn't|must not|(?:not|\w+n't) allowed`,
-  String.raw`${CLAUSE_START}(?:don't|do not|avoid|stop)(?! worry| know| think| have)|instead of|call (?:an ambulance|999|911|000)`,
+  String.raw`${CLAUSE_START}(?:don't|do not|avoid|stop)(?! worry| know| think| have)|instead of|(?<!\b(?!have|need|going)\w+ to )call (?:an ambulance|999|911|000)`,
 );
 const OPENING_QUESTION = compilePhrases(
   "how (?:can|may) (?:I|we) help|what can (?:I|we) do for you|what brings you|what(?:'s| is| seems to be) (?:been going on|the (?:problem|matter)|wrong)",

@@ -5,6 +5,7 @@ import type { Turn } from "./transcript";
 
 /** A declarative sentence, together with the questions that it answers. */
 export interface Statement extends Turn {
+  index: number;
   /** Empty unless this sentence answers a question. */
   questionText: string;
   /** What the sentence asserts, including the terms of a question that it confirms or denies. */
@@ -33,7 +34,7 @@ export function isQuestion(sentence: string): boolean {
   return QUESTION.test(sentence);
 }
 
-function createStatement(sentence: Turn, questions: string[]): Statement {
+function createStatement(sentence: Turn, index: number, questions: string[]): Statement {
   const { text } = sentence;
   const openQuestions = questions.filter((question) => OPEN_QUESTION.test(question));
   const closedQuestions = questions.filter((question) => !OPEN_QUESTION.test(question));
@@ -47,7 +48,7 @@ function createStatement(sentence: Turn, questions: string[]): Statement {
     terms.push(...extractTerms(closedQuestions.at(-1) ?? ""));
   }
   const topicTerms = openQuestions.flatMap(extractTerms);
-  return { ...sentence, questionText: questions.join(" "), terms, topicTerms, isCorrected: false };
+  return { ...sentence, index, questionText: questions.join(" "), terms, topicTerms, isCorrected: false };
 }
 
 function isReplacedBy({ key, quantity }: Term, correction: Statement): boolean {
@@ -105,7 +106,7 @@ export function extractStatements(turns: Turn[]): Statement[] {
       questions = isTurnStart ? [sentence.text] : [...questions, sentence.text];
       continue;
     }
-    const statement = createStatement(sentence, questions);
+    const statement = createStatement(sentence, statements.length, questions);
     if (CORRECTION.test(sentence.text)) applyCorrection(statements, statement);
     statements.push(statement);
     // A bare "Yeah." does not answer an open question; the next sentence does.

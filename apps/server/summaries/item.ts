@@ -5,6 +5,8 @@ export interface SummaryItem {
   listName: keyof SummaryContent;
   /** In English. */
   text: string;
+  /** Position in its chunk of the statement that it reports. */
+  sourceIndex: number;
   /** Decides which items stay when a list is too long. */
   importance: number;
   /** True when "I" or "we" in `text` is the other person. */

@@ -14,7 +14,14 @@ function createTurns(texts: string[]): Turn[] {
 }
 
 function createItem(text: string, importance = 2): SummaryItem {
-  return { listName: "keyPoints", text, importance, isOtherSpeakerQuote: false, needsReview: false };
+  return {
+    listName: "keyPoints",
+    text,
+    sourceIndex: 0,
+    importance,
+    isOtherSpeakerQuote: false,
+    needsReview: false,
+  };
 }
 
 function listItems(texts: string[], summary: Partial<SummaryContent>): string[] {

@@ -24,10 +24,11 @@ const LEADING_CONNECTIVES =
 type ListName = SummaryItem["listName"];
 
 function createItem(listName: ListName, text: string, sources: Statement[]): SummaryItem {
-  const { speaker, questionText, text: sourceText } = sources[0]!;
+  const { speaker, questionText, text: sourceText, index: sourceIndex } = sources[0]!;
   return {
     listName,
     text: capitalizeSentence(text.replace(LEADING_CONNECTIVES, "").replace(/(?<=\w),?$/, ".")),
+    sourceIndex,
     importance: rateImportance(text, `${questionText} ${sourceText}`),
     isOtherSpeakerQuote: speaker === "other" && FIRST_PERSON.test(text),
     needsReview: sources.some((source) => source.needsReview),
@@ -94,6 +95,8 @@ export function verifySummary(
     .filter(({ importance }) => importance > IMPORTANCE.detail);
   return {
     title: isTitleSupported(summary.title, statements) ? summary.title : undefined,
-    items: [...items.filter(({ importance }) => importance > IMPORTANCE.formality), ...quotes],
+    items: [...items.filter(({ importance }) => importance > IMPORTANCE.formality), ...quotes].sort(
+      (left, right) => left.sourceIndex - right.sourceIndex,
+    ),
   };
 }
