@@ -77,6 +77,8 @@ export const NEGATION_PARAPHRASES: [negatedPhrase: RegExp, paraphrase: RegExp][]
   [/不太?(?:好|容易)/, /\b(?:bad|poor|hard|difficult)/i],
   [/不(?:[着下动清了起畅]|[过上]来?气)/, /trouble|hard|difficult|short(?:ness)? of|out of breath|too \w+/i],
   [/不(?:同意|赞成|支持)/, /against/i],
+  [/不(?:营业|开门|上班)/, /closed|\boff\b/i],
+  [/太.*(?:不能|无法)/, /too \w+ to/i],
   [/不一样/, /differ/i],
   [/不对/, /wrong/i],
   [/没有?(?:空|时间)/, /busy/i],
