@@ -81,6 +81,20 @@ test("20 s of speech uploaded after a lost connection gives every word once", as
 test.describe("with the VAD model", () => {
   test.beforeEach(requireRealModels);
 
+  test("other requests are answered while the VAD reads a 30 s upload", async () => {
+    const { id: sessionId } = await client.startSession(randomUUID());
+    const query = { sessionId, sampleOffset: 0, fromSegmentIndex: 0, flush: false };
+    let isUploading = true;
+    const upload = client
+      .uploadAudio(query, joinAudio([MAX_UPLOAD_SECONDS]))
+      .finally(() => (isUploading = false));
+    // The audio is charged before the VAD reads it.
+    while (isUploading && (await client.sendTick({ sessionId })).elapsedSeconds < MAX_UPLOAD_SECONDS)
+      await sleep(1);
+    expect(isUploading).toBe(true);
+    await upload;
+  });
+
   test("silence, a fan, a keyboard and a cough make no line", async () => {
     const keyboard = createNoise(4, 0, (time) => 12_000 * Math.exp(-200 * (time % 0.17)));
     const cough = createNoise(1.2, 0.7, (time) => 30_000 * Math.exp(-12 * (time % 0.4)));

@@ -57,13 +57,13 @@ export function getSpeechSpan(frames: readonly Frame[]): SpeechSpan {
   };
 }
 
-/** Returns the ranges of speech that pauses of at least `MIN_PAUSE_FRAMES` separate. */
-export function findSpeechRuns(frames: readonly Frame[]): FrameRange[] {
+/** Returns the ranges of speech that pauses of at least `minPauseFrames` separate. */
+export function findSpeechRuns(frames: readonly Frame[], minPauseFrames = MIN_PAUSE_FRAMES): FrameRange[] {
   const runs: FrameRange[] = [];
   frames.forEach((frame, index) => {
     if (!frame.isSpeech) return;
     const run = runs.at(-1);
-    if (run && index - run.end < MIN_PAUSE_FRAMES) run.end = index + 1;
+    if (run && index - run.end < minPauseFrames) run.end = index + 1;
     else runs.push({ start: index, end: index + 1 });
   });
   return runs;

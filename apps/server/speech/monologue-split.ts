@@ -9,16 +9,17 @@ const MIN_FORCED_HEAD_FRAMES = toFrameCount(4);
 const MIN_FORCED_REST_FRAMES = toFrameCount(1);
 
 /** A shorter sentence stays on one line with the next. */
-const MIN_SENTENCE_FRAMES = toFrameCount(1.5);
+export const MIN_SENTENCE_FRAMES = toFrameCount(1.5);
 /** From this length a comma also counts as a boundary. */
 const LONG_SENTENCE_FRAMES = toFrameCount(7);
 /** Whisper punctuates the end of any audio, so a boundary counts only when this much text follows it. */
 const MIN_REST_LENGTH = 8;
 /** Whisper sometimes puts a period at a hesitation. A split there would part "do not" from its verb. */
 const UNFINISHED_ENDING =
-  /(?:n't|\b(?:not|never|cannot|a|an|the|your|my|of|to|and|or|but|if|is|are|will|would|should|must|can)|[不别没要是])[^\p{L}\p{N}]*$/iu;
+  /(?:n't|\b(?:not|never|cannot|a|an|the|your|my|of|not to|and|or|but|if|is|are|will|would|should|must|can)|[不别没要是])[^\p{L}\p{N}]*$/iu;
 /** Range around a boundary's estimated time. Estimates are early, because a partial completes the word that it cuts. */
 const SEARCH_FRAMES = { before: toFrameCount(0.45), after: toFrameCount(0.65) };
+const MAX_PROBE_FRAMES = toFrameCount(2.5);
 const MATCHED_LETTER_COUNT = { en: 4, zh: 2 } as const;
 
 /** Splits a segment that has reached the length limit at its quietest point. */
@@ -54,9 +55,8 @@ function findBoundaries(text: string, parts: string[]): number[] {
   });
 }
 
-/** Whisper gives no timestamps here, so this interpolates between the results just shorter and longer than `headText`. */
-function estimateEndSample(segment: PendingSegment, draft: RecognizedSpan, headText: string): number {
-  const headLength = estimateSpokenLength(headText);
+/** Returns the frame at which the text passes `headLength`, interpolated between the results on either side of it. */
+function estimateFrameIndex(segment: PendingSegment, draft: RecognizedSpan, headLength: number): number {
   const results = segment.listPrefixResults(segment.frames).filter((result) => result.text !== "");
   const longer = results.findLast((result) => estimateSpokenLength(result.text) > headLength) ?? draft;
   const shorter = results.find((result) => result.endSample < longer.endSample) ?? {
@@ -65,7 +65,8 @@ function estimateEndSample(segment: PendingSegment, draft: RecognizedSpan, headT
   };
   const shorterLength = estimateSpokenLength(shorter.text);
   const fraction = (headLength - shorterLength) / (estimateSpokenLength(longer.text) - shorterLength);
-  return shorter.endSample + fraction * (longer.endSample - shorter.endSample);
+  const sample = shorter.endSample + fraction * (longer.endSample - shorter.endSample);
+  return segment.frames.findLastIndex((frame) => frame.startSample < sample);
 }
 
 /** Whisper silently drops a stray word after a sentence, so the start of the rest is verified as well as the head's end. */
@@ -75,7 +76,7 @@ function planVerifiedSplit(
   frameIndex: number,
   expected: { headEnd: string; restStart: string },
 ): Step | undefined {
-  const restFrames = draftFrames.slice(frameIndex);
+  const restFrames = draftFrames.slice(frameIndex, frameIndex + MAX_PROBE_FRAMES);
   const rest = segment.findResult(restFrames);
   if (!rest) return { type: "recognize", purpose: "probe", frames: restFrames };
   if (!extractLetters(rest.text).startsWith(expected.restStart)) return undefined;
@@ -83,22 +84,26 @@ function planVerifiedSplit(
   const headFrames = draftFrames.slice(0, frameIndex);
   const head = segment.findFinalResult(headFrames);
   if (!head) return { type: "recognize", purpose: "final", frames: headFrames };
-  return extractLetters(head.text).endsWith(expected.headEnd) ? { type: "split", frameIndex } : undefined;
+  const headEnd = extractLetters(head.text).slice(-expected.headEnd.length - 2);
+  return headEnd.includes(expected.headEnd) ? { type: "split", frameIndex } : undefined;
 }
 
 function planBoundary(segment: PendingSegment, draft: RecognizedSpan, textIndex: number): Step | undefined {
   const headText = draft.text.slice(0, textIndex);
   const draftFrames = segment.frames.filter((frame) => frame.startSample < draft.endSample);
-  const endSample = estimateEndSample(segment, draft, headText);
-  const estimatedIndex = draftFrames.findIndex((frame) => frame.startSample >= endSample);
-  if (estimatedIndex - getSpeechRange(draftFrames).start < MIN_SENTENCE_FRAMES) return undefined;
+  const headLength = estimateSpokenLength(headText);
+  // The two differ when partials stayed at the sentence's end while the next one had begun.
+  const earliestIndex = estimateFrameIndex(segment, draft, headLength - 1);
+  const estimatedIndex = estimateFrameIndex(segment, draft, headLength);
+  if (earliestIndex - getSpeechRange(draftFrames).start < MIN_SENTENCE_FRAMES) return undefined;
 
   const matchedLength = MATCHED_LETTER_COUNT[draft.language];
   const expected = {
-    headEnd: extractLetters(headText).slice(-matchedLength),
+    // Without the last letter, on which the two models often differ: "medicine" and "medicines".
+    headEnd: extractLetters(headText).slice(-matchedLength - 1, -1),
     restStart: extractLetters(draft.text.slice(textIndex)).slice(0, matchedLength),
   };
-  const start = estimatedIndex - SEARCH_FRAMES.before;
+  const start = earliestIndex - SEARCH_FRAMES.before;
   const end = Math.min(estimatedIndex + SEARCH_FRAMES.after, draftFrames.length - 1);
   // The quietest point overall, then the quietest one on the other side of the estimate.
   for (const range of [

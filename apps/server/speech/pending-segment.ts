@@ -11,6 +11,8 @@ export interface RecognizedSpan extends Recognition, SpeechSpan {
 const POST_ROLL_FRAMES = toFrameCount(0.16);
 /** Decoding in the wrong language gives fluent nonsense, so partial text below this probability is not shown. */
 const MIN_DRAFT_LANGUAGE_PROBABILITY = 0.8;
+/** In characters. More audio shortens a text by less than this when it only corrects words. */
+const MAX_DRAFT_SHRINKAGE = 20;
 
 /** A segment that is not final yet: its audio and everything recognized in it so far. It always contains speech. */
 export class PendingSegment {
@@ -44,7 +46,15 @@ export class PendingSegment {
   }
 
   addResult(result: RecognizedSpan): void {
-    this.results.push(result);
+    // The fast model sometimes stops early in long audio. Such text would erase most of the draft.
+    const isTruncated = this.results.some(
+      ({ startSample, endSample, text, language }) =>
+        startSample === result.startSample &&
+        endSample < result.endSample &&
+        language === result.language &&
+        text.length - result.text.length > MAX_DRAFT_SHRINKAGE,
+    );
+    this.results.push(isTruncated && !result.isFinal ? { ...result, text: "" } : result);
   }
 
   /** Returns the results for the speech in `frames` or a prefix of it: longest first, then final ones. */

@@ -29,12 +29,18 @@ function describeSegment(segment: PendingSegment, index: number, recognition?: R
   };
 }
 
+/** A probe lets a running final finish, because a split before the probed audio will need that result. */
+function canReplace(runningStep: RecognizeStep, step: RecognizeStep): boolean {
+  if (step.purpose === "partial") return !!runningStep.isOptional && !step.isOptional;
+  return step.purpose === "final" || runningStep.purpose === "partial";
+}
+
 /** Turns one session's pending segments into final text, in order, with one recognition job at a time. */
 export class Transcriber {
   private finalSegments: Segment[] = [];
   /** Index of the first pending segment. */
   private nextIndex = 0;
-  private runningJob?: { key: string; controller: AbortController };
+  private runningJob?: { key: string; step: RecognizeStep; controller: AbortController };
   /** While set, no job starts and all pending audio is kept. */
   private failure?: { error: unknown; isReported: boolean };
   private idleListeners: (() => void)[] = [];
@@ -109,16 +115,14 @@ export class Transcriber {
       : "final_recognition";
   }
 
-  /** Any step but a partial replaces the running job, because a final depends on that step. */
   private startJob(segment: PendingSegment, step: RecognizeStep): void {
     const { startSample, endSample } = getSpeechSpan(step.frames);
     const key = `${step.purpose}:${startSample}:${endSample}`;
-    if (this.runningJob?.key === key) return;
-    if (this.runningJob && step.purpose === "partial") return;
+    if (this.runningJob && (this.runningJob.key === key || !canReplace(this.runningJob.step, step))) return;
     // Queued behind a translation, a partial would describe audio that is out of date by the time it runs.
     if (step.isOptional && this.dependencies.isTranslating()) return;
     this.abortJob();
-    this.runningJob = { key, controller: new AbortController() };
+    this.runningJob = { key, step, controller: new AbortController() };
     if (step.frames === segment.frames) segment.attemptedEndSample = endSample;
     void this.runJob(segment, step, this.runningJob.controller.signal);
   }

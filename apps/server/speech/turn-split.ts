@@ -19,8 +19,8 @@ const PROBE_POST_ROLL_FRAMES = toFrameCount(0.1);
 const SAME_LANGUAGE_PROBABILITY = 0.9;
 /** A split needs the accurate model to reach this probability on both sides. */
 const CHANGED_LANGUAGE_PROBABILITY = 0.8;
-/** A shorter sound without text is a cough or a breath, and has no language. A longer one is unclear speech. */
-const MAX_NOISE_FRAMES = toFrameCount(0.7);
+/** A shorter sound without confident text is a cough or a few syllables, which Whisper nearly always calls English. */
+const MAX_FRAGMENT_FRAMES = toFrameCount(0.7);
 
 function canHoldWord(run: FrameRange): boolean {
   return run.end - run.start >= MIN_SPEECH_FRAMES;
@@ -48,8 +48,9 @@ function compareLanguages(
   for (const frames of [before, after]) {
     const result = segment.findFinalResult(frames);
     if (!result) return { type: "recognize", purpose: "final", frames };
-    const isNoise = result.text === "" && countSpeechFrames(frames) < MAX_NOISE_FRAMES;
-    if (isNoise || result.languageProbability < CHANGED_LANGUAGE_PROBABILITY) return "inconclusive";
+    const isFragment =
+      (result.text === "" || result.isLowConfidence) && countSpeechFrames(frames) < MAX_FRAGMENT_FRAMES;
+    if (isFragment || result.languageProbability < CHANGED_LANGUAGE_PROBABILITY) return "inconclusive";
     languages.add(result.language);
   }
   return languages.size === 1 ? "same" : "different";
