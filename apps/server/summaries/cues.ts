@@ -54,7 +54,7 @@ const CIRCUMSTANCE = compilePhrases(
   String.raw`you(?:'ve)? (?:mentioned|been saying)|it says`,
 );
 const FORMALITY = compilePhrases(
-  String.raw`date of birth|born|name(?:'s| is)|hear (?:you|me)|private (?:place|and quiet)|nice to (?:see|meet)|full name|take care(?! of)|welcome to|I'm (?:Dr|doctor)`,
+  String.raw`date of birth|born|name(?:'s| is)|hear (?:you|me)|private (?:place|and quiet)|nice to (?:see|meet)|full name|take care(?! of)|all the best|good day|welcome to|I'm (?:Dr|doctor)`,
 );
 const CONDITION = compilePhrases("if|unless|until|in case|as long as|provided");
 const CRITICAL_UNIT_KINDS = new Set([

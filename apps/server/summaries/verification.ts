@@ -15,7 +15,7 @@ const MAX_QUOTE_LENGTH = 320;
 const FIRST_PERSON = /\b(?:I|[Mm]y|me|[Ww]e|[Oo]ur)\b/;
 /** A sentence that means nothing without the one before it. */
 const FRAGMENT =
-  /^(?:I think )?that's the\b|^if not\b|^(?:about|for|like|since)(?!.*\b(?:I|you|is|take)\b)(?: \S+){1,8}$|^(?:\S+ ){1,8}(?<!with )that(?: first)?\.$/i;
+  /^(?:I think )?that's the\b|^if not\b|\b(?:but|and|or|the)\.$|^(?:about|for|like|since)(?!.*\b(?:I|you|is|take)\b)(?: \S+){1,8}$|^(?:\S+ ){1,8}(?<!with )that(?: first)?\.$/i;
 const COPIED_ROW = /^[AB]:/;
 const REPORTED_QUESTION = /\b(?:asks|asked|asking|inquired|wants? to know)\b/i;
 const LEADING_CONNECTIVES =
