@@ -11,7 +11,7 @@ const MIN_FLUENT_LOG_PROBABILITY = -0.5;
 const MAX_INTERJECTION_WORDS = 2;
 /** Partial audio ends inside a word, and the final text withdraws a wrong draft. */
 const MIN_INTERJECTION_PROBABILITY = { final: 0.115, partial: 0.015 };
-/** Above this probability of English speech, an improbable word is a name or a number. */
+/** Above this probability of English speech, an improbable word is a name. */
 const CLEAR_ENGLISH_PROBABILITY = 0.5;
 /** For the joint probability of the two least probable word tokens. */
 const MIN_CONFIDENCE = 0.15;
@@ -20,6 +20,11 @@ const WORD_TOKEN = /[\p{L}\p{N}\uFFFD]/u;
 
 export function getMean(values: number[]): number {
   return values.reduce((sum, value) => sum + value, 0) / values.length;
+}
+
+function canBeInterjection(text: string): boolean {
+  const distinctWords = new Set(text.toLowerCase().match(/[\p{Script=Latin}']+|\p{L}/gu));
+  return distinctWords.size <= MAX_INTERJECTION_WORDS && !/\d/.test(text);
 }
 
 /** Whisper writes words for any sound, so its text counts only when the probabilities support it. */
@@ -35,12 +40,7 @@ export function containsSpeech(
     const isFluent = getMean(laterLogProbabilities) >= MIN_FLUENT_LOG_PROBABILITY;
     return isFluent && !isTruncated && new Set(tokenIds).size >= MIN_FLUENT_TOKENS;
   }
-  const distinctWords = new Set(
-    decodeTokens(tokenIds)
-      .toLowerCase()
-      .match(/[\p{Script=Latin}']+|[\p{L}\p{N}]/gu),
-  );
-  if (language !== "en" || distinctWords.size > MAX_INTERJECTION_WORDS) return true;
+  if (language !== "en" || !canBeInterjection(decodeTokens(tokenIds))) return true;
   const englishProbability = speechProbability * Math.exp(controlLogProbabilities.en);
   if (englishProbability >= CLEAR_ENGLISH_PROBABILITY) return true;
   const wordProbability = englishProbability * Math.exp(firstLogProbability);

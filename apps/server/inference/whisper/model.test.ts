@@ -8,7 +8,7 @@ import { TokenTree } from "./token-tree";
 
 vi.hoisted(() => vi.stubEnv("ORT_DISABLE_TELEMETRY", "1"));
 
-const PADDING = { denseFrameCount: 2, sparseFrameCount: 4 };
+const PADDING = { denseFrameCount: 2, sparseStride: 300 };
 const SAMPLES = Float32Array.from({ length: 3_000 }, (_, index) => Math.sin(index));
 
 let directory: string;

@@ -156,6 +156,7 @@ describe("noise", () => {
 
   it.each<Script>([
     { en: "No.", controlProbabilities: { en: 0.5, noSpeech: 0.1 }, tokenProbabilities: { N: 0.45 } },
+    { en: "6", controlProbabilities: { en: 0.2, noSpeech: 0.4 }, tokenProbabilities: { 6: 0.5 } },
     { en: "Xanax.", tokenProbabilities: { X: 0.05 } },
     { en: "Sign here, please.", annotationProbability: 0.8, tokenProbabilities: { S: 0.15 } },
   ])("keeps $en spoken over noise", async (script) => {

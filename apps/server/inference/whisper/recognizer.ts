@@ -16,9 +16,11 @@ export interface WhisperOptions {
   threadCount: number;
 }
 
-const PARTIAL_PADDING: Padding = { denseFrameCount: 25, sparseFrameCount: 24 };
-const FINAL_PADDING: Padding = { denseFrameCount: 25, sparseFrameCount: 48 };
-const RETRY_PADDING: Padding = { denseFrameCount: 100, sparseFrameCount: 200 };
+// A model uses a few fixed padding positions as attention sinks, and a stride that samples too many or too
+// few of them distorts the text. Run the recognition benchmark after changing a stride, even by 1.
+const PARTIAL_PADDING: Padding = { denseFrameCount: 25, sparseStride: 59 };
+const FINAL_PADDING: Padding = { denseFrameCount: 25, sparseStride: 29 };
+const RETRY_PADDING: Padding = { denseFrameCount: 100, sparseStride: 7 };
 
 // Above the fastest Mandarin and dictated digits, and below Whisper's 448 positions for 30 s.
 const BASE_TOKEN_LIMIT = 12;

@@ -2,20 +2,26 @@ import fc from "fast-check";
 import { describe, expect, it } from "vitest";
 import { FRAME_SAMPLES, WINDOW_FRAMES, createFrameLayout } from "./sparse-padding";
 
-const PADDING = { denseFrameCount: 25, sparseFrameCount: 48 };
+const PADDING = { denseFrameCount: 25, sparseStride: 29 };
 const WINDOW_SAMPLES = WINDOW_FRAMES * FRAME_SAMPLES;
 
 describe("createFrameLayout", () => {
   it("numbers the audio consecutively and spreads the sparse frames to the end of the window", () => {
     const { positions } = createFrameLayout(100 * FRAME_SAMPLES, PADDING);
     expect(positions).toHaveLength(173);
-    expect([...positions.subarray(123, 128)]).toEqual([123, 124, 125, 154, 183]);
+    expect([...positions.subarray(123, 128)]).toEqual([123, 124, 151, 180, 209]);
+    expect([...positions.subarray(-3)]).toEqual([1_456, 1_485, 1_499]);
   });
 
   it("biases every sparse frame except the last by the number of frames that it represents", () => {
     const { keyBias } = createFrameLayout(100 * FRAME_SAMPLES, PADDING);
-    const expectedBias = Math.fround(Math.log(1_375 / 48));
+    const expectedBias = Math.fround(Math.log(1_374 / 47));
     expect([...keyBias]).toEqual([...Array(125).fill(0), ...Array(47).fill(expectedBias), 0]);
+  });
+
+  it("samples the same positions for any duration", () => {
+    const { positions } = createFrameLayout(0, PADDING);
+    expect(createFrameLayout(50_000, PADDING).positions.slice(-40)).toEqual(positions.slice(-40));
   });
 
   it("covers the audio and the whole window for any duration", () => {

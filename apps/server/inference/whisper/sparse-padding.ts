@@ -7,8 +7,8 @@ export const WINDOW_FRAMES = 1_500;
 export interface Padding {
   /** These keep consecutive positions. */
   denseFrameCount: number;
-  /** These are spread over the rest of the window. */
-  sparseFrameCount: number;
+  /** The rest of the window is sampled at this interval. */
+  sparseStride: number;
 }
 
 export interface FrameLayout {
@@ -28,17 +28,19 @@ export function createFrameLayout(sampleCount: number, padding: Padding): FrameL
   }
   const audioFrameCount = Math.ceil(sampleCount / FRAME_SAMPLES);
   const denseCount = Math.min(audioFrameCount + padding.denseFrameCount, WINDOW_FRAMES);
-  const remainingCount = WINDOW_FRAMES - denseCount;
-  const sparseCount = Math.min(padding.sparseFrameCount, remainingCount);
-  const stride = (remainingCount - 1) / Math.max(sparseCount - 1, 1);
-  const positions = Int32Array.from({ length: denseCount + sparseCount }, (_, index) =>
-    index < denseCount ? index : denseCount + Math.round((index - denseCount) * stride),
-  );
+  const positions = Array.from({ length: denseCount }, (_, index) => index);
+  const lastPosition = WINDOW_FRAMES - 1;
+  // Counted from the end of the window, so that audio of any length gets the same positions.
+  const { sparseStride: stride } = padding;
+  const maxSparsePosition = lastPosition - Math.floor(stride / 2);
+  for (let position = maxSparsePosition; position >= denseCount + stride / 3; position -= stride) {
+    positions.splice(denseCount, 0, position);
+  }
+  const sparseBias = Math.log((lastPosition - denseCount) / (positions.length - denseCount));
   // The last frame borders the convolution's zero padding, so it represents only itself.
-  const keyBias = new Float32Array(positions.length).fill(
-    Math.log(remainingCount / sparseCount),
-    denseCount,
-    -1,
-  );
-  return { positions, keyBias };
+  if (denseCount <= lastPosition) positions.push(lastPosition);
+  return {
+    positions: Int32Array.from(positions),
+    keyBias: new Float32Array(positions.length).fill(sparseBias, denseCount, -1),
+  };
 }
