@@ -33,7 +33,7 @@ const ADVICE = compilePhrases(
 );
 const ASSESSMENT = compilePhrases(
   String.raw`(?:it|this|that)\b.{0,12} (?:looks?|sounds?) (?:quite )?like|you (?:may|might|probably) have`,
-  String.raw`something called|diagnos\w+|indicates?|rule out|I'm (?:worried|concerned) about`,
+  String.raw`^you(?:'ve got| have) an?|something called|diagnos\w+|indicates?|rule out|I'm (?:worried|concerned) about`,
 );
 const FOLLOW_UP = compilePhrases(
   String.raw`(?:come|call|ring|get|check) (?:\w+ )?back|(?:call|ring|contact|text|email) (?:us|me|you|the|\d+)`,
@@ -53,6 +53,8 @@ const CIRCUMSTANCE = compilePhrases(
   String.raw`I(?:'m|'ve been) (?:\w+ly )?(?:an?|feeling|having|taking)|my \w+(?:'s)? (?:has|had|died)`,
   String.raw`you(?:'ve)? (?:mentioned|been saying)|it says`,
 );
+/** Quoted alone, it would seem to mean the medicine of the previous item. */
+const UNNAMED_MEDICINE = compilePhrases("(?:take|taking|taken|took) (?:it|that|them)");
 const FORMALITY = compilePhrases(
   String.raw`date of birth|born|name(?:'s| is)|hear (?:you|me)|private (?:place|and quiet)|nice to (?:see|meet)|full name|take care(?! of)|all the best|good day|welcome to|I'm (?:Dr|doctor)`,
 );
@@ -102,5 +104,6 @@ export function rateImportance(text: string, sourceText: string): number {
   const isPlan = listName === "followUps" || (listName === "decisions" && hasMeasure);
   if (isPlan || ADVICE.test(text) || ASSESSMENT.test(text)) return IMPORTANCE.conclusion;
   if (terms.every(({ polarity }) => polarity !== "positive")) return IMPORTANCE.denial;
-  return terms.length > 1 && CIRCUMSTANCE.test(text) ? IMPORTANCE.circumstance : IMPORTANCE.detail;
+  const isCircumstance = terms.length > 1 && CIRCUMSTANCE.test(text) && !UNNAMED_MEDICINE.test(text);
+  return isCircumstance ? IMPORTANCE.circumstance : IMPORTANCE.detail;
 }

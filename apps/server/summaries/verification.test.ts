@@ -62,6 +62,12 @@ it("quotes a short answer with its question", () => {
   ]);
 });
 
+it("quotes neither an unanswered question nor a medicine without its name", () => {
+  expect(
+    listItems(["Are you allergic to anything?", "Moving on.", "I've been taking that fairly regularly."], {}),
+  ).toEqual([]);
+});
+
 it("reports neither a question as a fact nor a past event as advice", () => {
   const summary = {
     keyPoints: ["Do you smoke?", "B asked about smoking.", "A smokes."],

@@ -37,7 +37,10 @@ function createItem(listName: ListName, text: string, sources: Statement[]): Sum
 
 /** Quotes an answer such as "$500." or "Yes." after its question, when the pair is important. */
 function quoteAnswer(statement: Statement): SummaryItem[] {
-  if (!statement.questionText || statement.terms.length === 0) return [];
+  const { terms, topicTerms } = statement;
+  const hasQuestionTerms = topicTerms.length > 0 || terms.length > extractTerms(statement.text).length;
+  const isAnswer = hasQuestionTerms || terms.some(({ quantity }) => quantity);
+  if (!statement.questionText || terms.length === 0 || !isAnswer) return [];
   const text = `${statement.questionText} ${statement.text}`;
   const item = createItem("keyPoints", text, [statement]);
   return item.importance >= IMPORTANCE.conclusion ? [{ ...item, isOtherSpeakerQuote: false }] : [];
