@@ -47,6 +47,7 @@ export default defineConfig([
       "import/no-named-as-default-member": "off",
     },
   },
+  { files: ["**/*.cjs"], languageOptions: { globals: { __dirname: "readonly" } } },
   { files: ["{app,apps,packages}/**"], rules: { "no-console": "error" } },
   restrictImports(["index.ts", "app/**/*.{ts,tsx}"], SERVER_MODULES),
   restrictImports(

@@ -17,15 +17,13 @@ const accountStorage = createEncryptedStorage("user-1", {
 });
 
 test("reads the settings of 0.1.0", async () => {
-  await expect
-    .poll(createSettingsStore(storage).getState)
-    .toMatchObject({
-      voiceId: "v3",
-      captionSize: "XL",
-      splitDefault: true,
-      language: "zh",
-      hasSeenGuestNotice: true,
-    });
+  await expect.poll(createSettingsStore(storage).getState).toMatchObject({
+    voiceId: "v3",
+    captionSize: "XL",
+    splitDefault: true,
+    language: "zh",
+    hasSeenGuestNotice: true,
+  });
 });
 
 test("reads the queued writes of 0.1.0 in order", async () => {
