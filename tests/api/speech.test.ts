@@ -89,7 +89,7 @@ describe("delivery", () => {
     expect(await readResponse(sendAudio(0, 0))).toMatchObject({
       text: "",
       isSpeechActive: true,
-      segments: [{ index: 0, isFinal: false, text: "Thank you" }],
+      segments: [{ index: 0, isFinal: false, text: "Thank you very" }],
     });
     recognizer.recognize = async () => ({
       text: "",

@@ -12,7 +12,7 @@ const POST_ROLL_FRAMES = toFrameCount(0.16);
 /** Decoding in the wrong language gives fluent nonsense, so partial text below this probability is not shown. */
 const MIN_DRAFT_LANGUAGE_PROBABILITY = 0.8;
 /** In characters. More audio shortens a text by less than this when it only corrects words. */
-const MAX_DRAFT_SHRINKAGE = 20;
+const MAX_DRAFT_SHRINKAGE = 15;
 
 /** A segment that is not final yet: its audio and everything recognized in it so far. It always contains speech. */
 export class PendingSegment {

@@ -28,6 +28,7 @@ test.each([
   ["You can't...", "You"],
   ["iPhone repair", "iPhone"],
   ["Um, I", ""],
+  ["The brand.", ""],
   ["押金是一千。", "押金是"],
   ["我已经头疼", "我已经头"],
   ["我对penicil", "我对"],

@@ -4,6 +4,8 @@ const FILLER_PATTERN = /^(?:[Uu]u*(?:h*m+|h+)|[Ee]r+m*|[AaEe]h+|[HhMm]m+|[呃额
 /** With its punctuation. A number counts as one word in both languages. */
 const LAST_WORD_PATTERN =
   /(?:[零〇一二两三四五六七八九十百千万亿]+|\p{Script=Han}|[^\s\p{Script=Han}]*[\p{Script=Latin}\d])[^\p{L}\p{N}]*$/u;
+/** It has no translation, so it would appear in English in the large caption. */
+const LONE_ARTICLE_PATTERN = /^(?:the|an?)$/i;
 
 /**
  * True when `text` has no word other than hesitation sounds. "Uh-huh", "mm-hmm", "uh-uh" and 嗯 answer a
@@ -19,7 +21,9 @@ function isFillerOnly(text: string): boolean {
  * that a draft and its final share a prefix in the translator's cache.
  */
 export function toSegmentText({ text, isFinal }: { text: string; isFinal: boolean }): string {
-  const heardText = isFinal ? text : text.replace(LAST_WORD_PATTERN, "").trimEnd();
+  const heardText = isFinal
+    ? text
+    : text.replace(LAST_WORD_PATTERN, "").trimEnd().replace(LONE_ARTICLE_PATTERN, "");
   return isFillerOnly(heardText)
     ? ""
     : heardText.replace(/^[a-z](?![A-Z])/, (letter) => letter.toUpperCase());
