@@ -21,6 +21,8 @@ const SAME_LANGUAGE_PROBABILITY = 0.9;
 const CHANGED_LANGUAGE_PROBABILITY = 0.8;
 /** A shorter sound without confident text is a cough or a few syllables, which Whisper nearly always calls English. */
 const MAX_FRAGMENT_FRAMES = toFrameCount(0.7);
+/** After a shorter pause, such a sound continues the sentence. */
+const MIN_REPLY_PAUSE_FRAMES = toFrameCount(0.19);
 
 function canHoldWord(run: FrameRange): boolean {
   return run.end - run.start >= MIN_SPEECH_FRAMES;
@@ -62,6 +64,8 @@ function planPause(
   run: FrameRange,
   isRunComplete: boolean,
 ): Step | undefined {
+  const isShortRun = isRunComplete && run.end - run.start < MAX_FRAGMENT_FRAMES;
+  if (isShortRun && run.start - pauseStart < MIN_REPLY_PAUSE_FRAMES) return undefined;
   const frameIndex = findQuietestIndex(segment.frames, { start: pauseStart + 1, end: run.start - 1 });
   for (const probeFrameCount of PROBE_FRAME_COUNTS) {
     const isWholeRun = run.end - run.start <= probeFrameCount;

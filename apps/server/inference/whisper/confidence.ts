@@ -9,6 +9,8 @@ const MIN_FLUENT_TOKENS = 6;
 const MIN_FLUENT_LOG_PROBABILITY = -0.5;
 /** A cough or a sneeze that passes for speech is decoded as an English interjection: "Bye!", "Hey". */
 const MAX_INTERJECTION_WORDS = 2;
+/** As in "Thank you". Two longer words are a name, such as "Forest Ranch". */
+const MAX_INTERJECTION_LETTERS = 9;
 /** Partial audio ends inside a word, and the final text withdraws a wrong draft. */
 const MIN_INTERJECTION_PROBABILITY = { final: 0.115, partial: 0.015 };
 /** Above this probability of English speech, an improbable word is a name. */
@@ -24,7 +26,8 @@ export function getMean(values: number[]): number {
 
 function canBeInterjection(text: string): boolean {
   const distinctWords = new Set(text.toLowerCase().match(/[\p{Script=Latin}']+|\p{L}/gu));
-  return distinctWords.size <= MAX_INTERJECTION_WORDS && !/\d/.test(text);
+  const isName = distinctWords.size > 1 && [...distinctWords].join("").length > MAX_INTERJECTION_LETTERS;
+  return distinctWords.size <= MAX_INTERJECTION_WORDS && !isName && !/\d/.test(text);
 }
 
 /** Whisper writes words for any sound, so its text counts only when the probabilities support it. */
