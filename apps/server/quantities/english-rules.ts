@@ -158,6 +158,7 @@ const COMPOUND_UNIT_RULES = [
     String.raw`\b(\d) f(?:oo|ee)t (${ONES}|ten|1[01]|\d)\b(?! inch)`,
     ([, feet, inches]) => `${feet} feet ${parseEnglishNumber(inches)} inches`,
   ),
+  createRule(String.raw`\ba (?=(?:tablet|pill|capsule) (?:once|twice|\d+ times|every)\b)`, "1 "),
   // Blood pressure.
   createRule(String.raw`\b([12]\d\d|[89]\d) over (1?\d\d)\b`, ([, systolic, diastolic], context) =>
     hasMeasureUnit(context) ? undefined : `${systolic}/${diastolic}`,

@@ -34,7 +34,7 @@ test.each([
   ["他六岁半。", "He is 6. 5 years old.", "He is 6.5 years old."],
   ["Take 50 micrograms.", "服用50毫克。", "服用50微克。"],
   ["Wait two to three weeks.", "等2到3天。", "等2到3周。"],
-  ["Take two tablets three times a day.", "每天三次，每次两片", "每天3次，每次2片。"],
+  ["Three times a day, take two tablets.", "每天三次，每次两片", "每天3次，每次2片。"],
   ["Come at a quarter to three.", "三点一刻来。", "2:45来。"],
   ["Come at 2:45.", "三点钟来。", "2:45来。"],
   ["我下午两点到。", "I arrive at 2:30 PM.", "I arrive at 2:00 PM."],

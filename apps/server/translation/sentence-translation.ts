@@ -5,6 +5,7 @@ import { analyzeText, type AnalyzedText } from "./checks/analyzed-text";
 import { findCodes, findMissingCodes } from "./checks/codes";
 import { FOREIGN_LETTER } from "./checks/form";
 import { joinTranslations, splitClauses } from "./clauses";
+import { translateWithDosage } from "./dosage";
 import { repairTranslation } from "./repair";
 import { correctLeadingConfirmation, translateShortReply } from "./short-replies";
 import { cleanModelOutput, cleanText, matchEnding } from "./text-cleanup";
@@ -33,7 +34,9 @@ async function translateParts(
   for (const [index, part] of parts.entries()) {
     const output =
       translateShortReply(part, source.language) ??
-      cleanModelOutput(await callModel(part, source.language), part, language);
+      (await translateWithDosage(part, async (text) =>
+        cleanModelOutput(await callModel(text, source.language), text, language),
+      ));
     outputs.push(index < parts.length - 1 ? matchEnding(output, ",", language) : output);
   }
   const output = correctLeadingConfirmation(source.text, joinTranslations(outputs, language));

@@ -1,3 +1,4 @@
+import { checkDosage } from "../dosage";
 import type { AnalyzedText } from "./analyzed-text";
 import { checkCodes } from "./codes";
 import { checkCommentary, checkLength, checkQuestion, checkScript } from "./form";
@@ -9,6 +10,7 @@ const CHECKS = {
   values: checkValues,
   order: checkOrder,
   units: checkUnits,
+  dosage: checkDosage,
   ambiguity: checkAmbiguity,
   terms: checkTerms,
   negation: checkNegation,

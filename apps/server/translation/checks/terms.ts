@@ -39,6 +39,16 @@ const CHINESE_PERIOD = "一?个?(?:周|星期|礼拜|月)";
 const TOMORROW = createTerm(["(?<!day after )tomorrow", "明[天日早晚]"]);
 const YESTERDAY = createTerm(["(?<!day before )yesterday|last (?:night|evening)", "昨"]);
 
+/** When to take a medicine: a translation may not add these either. */
+const DOSE_TIMING_TERMS = [
+  createTerm([`before ${MEAL}`, "[饭餐]之?前"], ["before|prior|pre", "[饭餐食吃].{0,3}前"]),
+  createTerm([`after ${MEAL}`, "[饭餐]之?后"], ["after|post|postprandial", "[饭餐食吃].{0,3}后|吃[完过了]"]),
+  createTerm(
+    ["(?:every|each) night|at bedtime", "每晚|每天晚上|睡前"],
+    ["(?:night|evening|bed|sleep)[a-z]*", "晚|夜|睡|寝"],
+  ),
+];
+
 /** A translation must keep these. */
 const REQUIRED_TERMS = [
   TOMORROW,
@@ -60,8 +70,9 @@ const REQUIRED_TERMS = [
   createRateTerm(["week", "周|星期|礼拜"], [`weekly|weekends?|${WEEKDAY}`, "7天"]),
   createRateTerm(["month", "月"], ["monthly", "30天"]),
   createRateTerm(["year", "年"], ["yearly|annual(?:ly)?|annum", "12个月"]),
-  createTerm([`before ${MEAL}`, "[饭餐]之?前"], ["before|prior|pre", "[饭餐食吃].{0,3}前"]),
-  createTerm([`after ${MEAL}`, "[饭餐]之?后"], ["after|post|postprandial", "[饭餐食吃].{0,3}后|吃[完过了]"]),
+  createTerm(["for (?:a|1) week", "持续[一1]个?(?:周|星期)"], ["week|7 days", "周|星期|礼拜|7天"]),
+  createTerm(["for (?:a|1) month", "持续[一1]个月"], ["month|30 days", "月|30天"]),
+  ...DOSE_TIMING_TERMS,
   createTerm(
     [String.raw`every \d+`, String.raw`每隔?\d+(?=小时|天|周|个)`],
     ["every|each|per|once|apart", "每|隔|[一1]次"],
@@ -159,6 +170,7 @@ function isLost(term: Term, side: AnalyzedText, otherSide: AnalyzedText): boolea
 /** Relative days, rates and opposites such as before and after, or left and right, are kept. */
 export const checkTerms: Check = (source, target) =>
   !REQUIRED_TERMS.some((term) => isLost(term, source, target)) &&
+  !DOSE_TIMING_TERMS.some((term) => isLost(term, target, source)) &&
   !EXCLUSIVE_TERMS.some(
     (terms) =>
       terms.some((term) => isLost(term, source, target)) &&
