@@ -7,7 +7,7 @@ function extractNumber(token: string): string | undefined {
 
 /**
  * Returns the function that gives the text to show for each successive draft translation of one segment:
- * the prefix that the previous draft confirms, and the first half of the rest. The result is always a
+ * the prefix that the previous draft confirms, and the first third of the rest. The result is always a
  * prefix of the newest draft, so text that it contradicts never stays.
  */
 export function createDraftStabilizer(): (translation: string) => string {
@@ -17,7 +17,9 @@ export function createDraftStabilizer(): (translation: string) => string {
     const tokens = translation.match(TOKEN) ?? [];
     const differenceIndex = tokens.findIndex((token, index) => token !== previousTokens[index]);
     const stableTokens =
-      differenceIndex === -1 ? tokens : tokens.slice(0, Math.ceil((differenceIndex + tokens.length) / 2));
+      differenceIndex === -1
+        ? tokens
+        : tokens.slice(0, differenceIndex + Math.ceil((tokens.length - differenceIndex) / 3));
 
     // A number waits for a second draft, because "one hundred" may be the start of 171.
     const previousNumbers = previousTokens.map(extractNumber);
