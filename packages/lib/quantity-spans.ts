@@ -10,7 +10,7 @@ const QUANTITY_PATTERN = new RegExp(
   `(${[
     "(?:凌晨|早上|上午|中午|下午|晚上)?(?:\\d+|[二两三四五六七八九十][一二]?|(?<=[午晨])一)点(?:半|钟|[\\d零一二三四五六七八九十]+分)?",
     `[$£€¥]?\\d+(?:[.,:/-]\\d+)*[万亿]?(?: ?(?:%|°[CF]?|[月日号]|${CHINESE_UNITS}|${ENGLISH_UNITS}))?`,
-    "(?:星期|周|礼拜)[一二三四五六日天](?!次)",
+    "(?:[上下这本]+个?)?(?:星期|周|礼拜)[一二三四五六日天](?!次)",
     `${CHINESE_NUMBER}(?:${CHINESE_UNITS})`,
     `\\b(?:${ENGLISH_NUMBER}[ -])+(?:${ENGLISH_UNITS})`,
     "\\b(?:twice|(?:mon|tues|wednes|thurs|fri|satur|sun)day)\\b",
