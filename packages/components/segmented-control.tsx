@@ -10,7 +10,6 @@ interface SegmentedControlProps<Value extends string> {
   options: readonly { value: Value; label: string }[];
   value: Value;
   onChange: (value: Value) => void;
-  role?: "radio" | "tab";
 }
 
 export function SegmentedControl<Value extends string>({
@@ -19,11 +18,10 @@ export function SegmentedControl<Value extends string>({
   options,
   value,
   onChange,
-  role = "radio",
 }: SegmentedControlProps<Value>): ReactElement {
   return (
     <View
-      role={role === "tab" ? "tablist" : "radiogroup"}
+      role="radiogroup"
       aria-label={label}
       className="flex-row overflow-hidden rounded-xl border border-border bg-background"
     >
@@ -32,9 +30,9 @@ export function SegmentedControl<Value extends string>({
         return (
           <Pressable
             key={option.value}
-            role={role}
+            role="radio"
             aria-label={option.label}
-            {...{ [role === "tab" ? "aria-selected" : "aria-checked"]: isSelected }}
+            aria-checked={isSelected}
             testID={`${testID}-${option.value}`}
             onPress={() => onChange(option.value)}
             className={cx(
