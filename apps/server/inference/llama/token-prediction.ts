@@ -1,3 +1,5 @@
+import { countMatchingTokens } from "../token-match";
+
 /**
  * llama.cpp's CPU kernels multiply this many tokens at once, in the time of two single tokens.
  * The remainder of a batch is multiplied token by token.
@@ -5,18 +7,6 @@
 export const TOKEN_GROUP_SIZE = 4;
 /** After a shorter match, predictions are refuted too often to repay their cost. */
 const MIN_MATCHING_TOKENS = 2;
-
-/** Counts the trailing tokens of `output` that equal the tokens of `guess` before `guessIndex`. */
-function countMatchingTokens<Token>(output: Token[], guess: Token[], guessIndex: number): number {
-  let count = 0;
-  while (
-    count < Math.min(output.length, guessIndex) &&
-    output.at(-1 - count) === guess[guessIndex - 1 - count]
-  ) {
-    count++;
-  }
-  return count;
-}
 
 /**
  * Returns the tokens of `guess` that follow its longest match with the end of `output`, so that prediction

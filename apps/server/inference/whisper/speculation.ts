@@ -1,11 +1,7 @@
+import { countMatchingTokens } from "../token-match";
+
 /** Furthest that a token may be from its counterpart in the hypothesis. */
 const MAX_OFFSET = 8;
-
-function countMatchingTokens(tokenIds: number[], hypothesis: number[], hypothesisEnd: number): number {
-  let count = 0;
-  while (count < hypothesisEnd && hypothesis[hypothesisEnd - 1 - count] === tokenIds.at(-1 - count)) count++;
-  return count;
-}
 
 /**
  * Returns the part of `hypothesis` that probably follows `tokenIds`. It aligns on the longest common suffix,
